@@ -1,0 +1,12 @@
+import { type HTTPMethod, type HTTPPath, oc } from '@orpc/contract';
+
+export interface RouteMeta {
+  /** `anyone` may come without a token; `user` needs one. Ownership is each handler's to check. */
+  access?: 'anyone' | 'user';
+}
+
+const routeFor = (access: RouteMeta['access']) => (method: HTTPMethod, path: HTTPPath, summary: string) =>
+  oc.$meta<RouteMeta>({ access }).route({ method, path, summary });
+
+export const openRoute = routeFor('anyone');
+export const userRoute = routeFor('user');
