@@ -3,6 +3,7 @@ export * from './errors';
 export * from './fields';
 export * from './limits';
 export * from './problems';
+export type { RouteMeta } from './route';
 export * from './routes/accounts';
 export * from './routes/discovery';
 export * from './routes/door';

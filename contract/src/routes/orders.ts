@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { ById, Id, integer, ReturnTo } from '../fields';
 import { limits } from '../limits';
-import { openRoute, userRoute } from '../route';
+import { userRoute, visitorRoute } from '../route';
 import { DiscountCodeText, DiscountKind } from './events';
 
 export const OfferedTicketType = v.object({
@@ -82,7 +82,7 @@ export const HoldInput = v.object({
 export type HoldInput = v.InferOutput<typeof HoldInput>;
 
 export const orders = {
-  offer: openRoute('GET', '/events/{id}/offer', "An event's ticket types and what is left")
+  offer: visitorRoute('GET', '/events/{id}/offer', "An event's ticket types and what is left")
     .input(ById)
     .output(Offer),
   checkCode: userRoute('POST', '/events/{eventId}/check-code', 'Look up a discount code')

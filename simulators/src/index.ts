@@ -1,0 +1,1 @@
+export { createMercadoPago, type MercadoPagoSimulator } from './mercado-pago/simulator';
