@@ -1,0 +1,43 @@
+import multipart from '@fastify/multipart';
+import { Id, limits, PHOTO_UPLOAD_PATH, type PhotoSize, photoSizes } from '@wine/contract';
+import * as v from 'valibot';
+import { authenticate } from '../../platform/access-tokens';
+import { type AttemptLimit, spendAttempt } from '../../platform/attempts';
+import { notFound, refusal } from '../../platform/errors';
+import type { Feature } from '../../platform/feature';
+import { photoKey, storePhoto } from './store-photo';
+
+const uploads: AttemptLimit = { name: 'photo uploads', max: 300, windowSeconds: 3600 };
+
+const PhotoAddress = v.object({ id: Id, size: v.picklist(Object.keys(photoSizes) as PhotoSize[]) });
+
+export const photosFeature: Feature = {
+  async mount(app, ctx) {
+    await app.register(multipart, { limits: { fileSize: limits.photoBytes, files: 1, fields: 4 } });
+
+    app.post(PHOTO_UPLOAD_PATH, async (request) => {
+      const userId = await authenticate(ctx, request.headers.authorization);
+      await spendAttempt(ctx, uploads, userId);
+      // What fails here is the upload itself: too large, cut short or malformed.
+      const bytes = await request
+        .file()
+        .then((file) => file?.toBuffer())
+        .catch((error: { statusCode?: number }) => {
+          throw refusal(error.statusCode === 413 ? 'TOO_LARGE' : 'INVALID_INPUT');
+        });
+      if (!bytes) throw refusal('INVALID_INPUT', { fields: { file: 'required' } });
+      return { id: await storePhoto(ctx, userId, bytes) };
+    });
+
+    app.get(`${PHOTO_UPLOAD_PATH}/:id/:size.webp`, async (request, reply) => {
+      const address = v.safeParse(PhotoAddress, request.params);
+      const bytes =
+        address.success && (await ctx.files.get(photoKey(address.output.id, address.output.size)));
+      if (!bytes) throw notFound();
+      return reply
+        .type('image/webp')
+        .header('cache-control', 'public, max-age=31536000, immutable')
+        .send(bytes);
+    });
+  },
+};

@@ -1,0 +1,30 @@
+import type { Logger } from 'pino';
+import type { Clock } from './clock';
+import type { Config } from './config';
+import type { Db } from './db';
+import type { Files } from './files';
+import type { Jobs } from './jobs';
+import type { Mailer } from './mailer';
+import type { Secrets } from './secrets';
+
+/** Everything outside a feature's own code. */
+export interface Context {
+  config: Config;
+  db: Db;
+  clock: Clock;
+  jobs: Jobs;
+  secrets: Secrets;
+  mailer: Mailer;
+  files: Files;
+  log: Logger;
+}
+
+/** Makes a cache or a queue once for each server, since one process can run several. */
+export function perServer<Value>(create: (ctx: Context) => Value): (ctx: Context) => Value {
+  const values = new WeakMap<Context, Value>();
+  return (ctx) => {
+    const value = values.get(ctx) ?? create(ctx);
+    values.set(ctx, value);
+    return value;
+  };
+}

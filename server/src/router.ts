@@ -1,0 +1,53 @@
+import { sql } from 'kysely';
+import { accountRoutes, accountsFeature } from './features/accounts/routes';
+import { discoveryRoutes } from './features/discovery/routes';
+import { doorRoutes } from './features/door/routes';
+import { eventRoutes, eventsFeature } from './features/events/routes';
+import { orderRoutes, ordersFeature } from './features/orders/routes';
+import { paymentRoutes, paymentsFeature } from './features/payments/routes';
+import { photosFeature } from './features/photos/routes';
+import { placeRoutes, placesFeature } from './features/places/routes';
+import { salesRoutes } from './features/sales/routes';
+import { sellerRoutes, sellersFeature } from './features/sellers/routes';
+import { ticketRoutes, ticketsFeature } from './features/tickets/routes';
+import { venueRoutes } from './features/venues/routes';
+import { openApi } from './platform/api';
+import type { Feature } from './platform/feature';
+
+const serviceRoutes = {
+  health: openApi.service.health.handler(async ({ context: { ctx } }) => {
+    await sql`select 1`.execute(ctx.db);
+    return { status: 'ok' };
+  }),
+  config: openApi.service.config.handler(({ context: { ctx } }) => {
+    const { simulatedPayments, minimumChargeCents, feePercent, mapStyleUrl } = ctx.config;
+    const utcOffset = ctx.clock.format(ctx.clock.now()).slice(-6);
+    return { simulatedPayments, minimumChargeCents, feePercent, mapStyleUrl, utcOffset };
+  }),
+};
+
+export const router = openApi.router({
+  service: serviceRoutes,
+  accounts: accountRoutes,
+  places: placeRoutes,
+  sellers: sellerRoutes,
+  venues: venueRoutes,
+  events: eventRoutes,
+  discovery: discoveryRoutes,
+  tickets: ticketRoutes,
+  orders: orderRoutes,
+  payments: paymentRoutes,
+  door: doorRoutes,
+  sales: salesRoutes,
+});
+
+export const features: Feature[] = [
+  accountsFeature,
+  placesFeature,
+  photosFeature,
+  sellersFeature,
+  eventsFeature,
+  ticketsFeature,
+  ordersFeature,
+  paymentsFeature,
+];
