@@ -10,6 +10,7 @@ export const problems = [
   'invalid_email',
   'invalid_date',
   'invalid_amount',
+  'invalid_number',
   'invalid_code',
   'password_too_short',
   'photo_required',

@@ -1,0 +1,1 @@
+export { RequestResetScreen as default } from '@/features/accounts/request-reset-screen';

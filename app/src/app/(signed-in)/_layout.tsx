@@ -1,0 +1,1 @@
+export { SignedInScreens as default } from '@/features/shell/screens';

@@ -1,0 +1,1 @@
+export { DiscountCodeEditor as default } from '@/features/editors/discount-code-editor';

@@ -1,0 +1,1 @@
+export { OwnEventScreen as default } from '@/features/organizer/own-event-screen';

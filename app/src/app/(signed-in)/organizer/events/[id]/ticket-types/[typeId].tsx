@@ -1,0 +1,1 @@
+export { TicketTypeEditor as default } from '@/features/editors/ticket-type-editor';

@@ -1,0 +1,1 @@
+export { VenueEditor as default } from '@/features/editors/venue-editor';

@@ -1,0 +1,10 @@
+import Storage from 'expo-sqlite/kv-store';
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<string[]>;
+}
+
+export const storage: KeyValueStorage = Storage;
