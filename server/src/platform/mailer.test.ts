@@ -1,11 +1,9 @@
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import getPort from 'get-port';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, expect, test } from 'vitest';
-import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import { buyTickets, createEvent, createOrganizer, createUser, signUpInput } from '../../test/builders';
+import { decodeQr } from '../../test/decode-qr';
 import { useStack } from '../../test/use-stack';
 
 const received = [];
@@ -55,14 +53,7 @@ test("tickets arrive over SMTP with a QR that decodes, the event's local time, a
   expect(mail.html).not.toContain('<b>');
   expect(mail.text).toMatch(/viernes, 13 de marzo de 2099.*21:30/);
   expect(mail.text).toContain('BEBER CON MODERACIÓN');
-  prepareZXingModule({
-    overrides: {
-      wasmBinary: readFileSync(createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm')),
-    },
-  });
-  const decoded = await Promise.all(
-    mail.attachments.map(async ({ content }) => (await readBarcodes(content))[0].text),
-  );
+  const decoded = await Promise.all(mail.attachments.map(({ content }) => decodeQr(content)));
   expect(decoded.sort()).toEqual(tickets.map(({ qrPayload }) => qrPayload).sort());
 });
 
