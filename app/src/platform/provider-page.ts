@@ -1,5 +1,4 @@
 import { APP_SCHEME, type ReturnTo } from '@wine/contract';
-import { parse } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 export interface ProviderPage {
@@ -17,7 +16,7 @@ export const providerPage: ProviderPage = {
     providerPage.isOpen = true;
     try {
       const result = await openAuthSessionAsync(url, `${APP_SCHEME}://`);
-      return result.type === 'success' ? (parse(result.url).queryParams as Record<string, string>) : null;
+      return result.type === 'success' ? Object.fromEntries(new URL(result.url).searchParams) : null;
     } finally {
       providerPage.isOpen = false;
     }

@@ -1,6 +1,6 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { SignInInput } from '@wine/contract';
-import { router } from 'expo-router';
+import { router, useCanGoBack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -41,6 +41,7 @@ function SignInError({ error }: { error: unknown }): ReactNode {
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
+  const canGoBack = useCanGoBack();
   const email = useAccount()?.user.email ?? '';
   const form = useForm({ resolver: valibotResolver(SignInInput), defaultValues: { email, password: '' } });
   const { submit, isBusy, error } = useSubmit(form, (input) =>
@@ -51,7 +52,7 @@ export function SignInScreen(): ReactNode {
       <Screen
         title={t('accounts.signIn')}
         subtitle={t('accounts.signInHelp')}
-        back={router.canGoBack() ? '/' : undefined}
+        back={canGoBack ? '/' : undefined}
       >
         <EmailField onSubmit={() => form.setFocus('password')} />
         <PasswordField label={t('accounts.password')} onSubmit={submit} />
