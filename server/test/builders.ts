@@ -45,7 +45,7 @@ export async function createUser(stack: Stack, overrides = {}) {
   const input = signUpInput(overrides);
   const { challengeId } = await stack.api.accounts.signUp(input);
   const session = await stack.api.accounts.confirm({ challengeId, code: await stack.codeFor(input.email) });
-  const accessToken = () => signAccessToken(stack.ctx, session.user.id);
+  const accessToken = async () => signAccessToken(stack.ctx, session.user.id);
   return {
     ...session.user,
     password: input.password,

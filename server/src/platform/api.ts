@@ -14,11 +14,11 @@ export interface Call {
 export const openApi = implement(contract).$context<Call>();
 
 /** For open routes whose answer depends on who asks. */
-export const visitorApi = openApi.use(async ({ context: { ctx, request }, next }) => {
+export const visitorApi = openApi.use(({ context: { ctx, request }, next }) => {
   const { authorization } = request.headers;
-  return next({ context: { userId: authorization ? await authenticate(ctx, authorization) : null } });
+  return next({ context: { userId: authorization ? authenticate(ctx, authorization) : null } });
 });
 
-export const userApi = openApi.use(async ({ context: { ctx, request }, next }) =>
-  next({ context: { userId: await authenticate(ctx, request.headers.authorization) } }),
+export const userApi = openApi.use(({ context: { ctx, request }, next }) =>
+  next({ context: { userId: authenticate(ctx, request.headers.authorization) } }),
 );

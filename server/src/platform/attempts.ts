@@ -2,7 +2,7 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { sql } from 'kysely';
 import { secondsUntil } from './clock';
 import type { Context } from './context';
-import { refusal } from './errors';
+import { type Refusal, refusal } from './errors';
 import type { Sweep } from './sweeps';
 
 export interface AttemptLimit {
@@ -40,6 +40,28 @@ export async function countAttempt(
 export async function spendAttempt(ctx: Context, limit: AttemptLimit, subject: string): Promise<void> {
   const { exceeded, retryAfterSeconds } = await countAttempt(ctx, limit, subject);
   if (exceeded) throw refusal('TOO_MANY_ATTEMPTS', { retryAfterSeconds });
+}
+
+/** Which of these subjects have no attempt left, each with its refusal. */
+export async function findExhausted(
+  { db, clock, secrets }: Context,
+  limit: AttemptLimit,
+  subjects: string[],
+): Promise<Map<string, Refusal>> {
+  const byKey = new Map(subjects.map((subject) => [secrets.digest(limit.name, subject), subject]));
+  const rows = await db
+    .selectFrom('attempts')
+    .selectAll()
+    .where('key', '=', sql<string>`any(${[...byKey.keys()]}::text[])`)
+    .where('count', '>=', limit.max)
+    .where('resetsAt', '>', clock.now())
+    .execute();
+  return new Map(
+    rows.map(({ key, resetsAt }) => [
+      byKey.get(key) ?? '',
+      refusal('TOO_MANY_ATTEMPTS', { retryAfterSeconds: secondsUntil(resetsAt, clock.now()) }),
+    ]),
+  );
 }
 
 /** Gives back one attempt that turned out right, without forgetting the wrong ones. */

@@ -20,11 +20,12 @@ export interface Context {
 }
 
 /** Makes a cache or a queue once for each server, since one process can run several. */
-export function perServer<Value>(create: (ctx: Context) => Value): (ctx: Context) => Value {
-  const values = new WeakMap<Context, Value>();
+export function perServer<Value, Given extends object = Context>(
+  create: (ctx: Given) => Value,
+): (ctx: Given) => Value {
+  const values = new WeakMap<Given, Value>();
   return (ctx) => {
-    const value = values.get(ctx) ?? create(ctx);
-    values.set(ctx, value);
-    return value;
+    if (!values.has(ctx)) values.set(ctx, create(ctx));
+    return values.get(ctx) as Value;
   };
 }

@@ -2,26 +2,23 @@ import { type AnyColumn, type InsertQueryBuilder, type InsertResult, sql } from 
 import type { Db } from './db';
 import type { Row, Tables } from './tables';
 
-/** Sends any number of rows as one JSON parameter: a statement's own parameters are limited, and slow to build. */
+/**
+ * Sends any number of rows as one JSON parameter: a statement's own parameters are limited, and slow to build.
+ * Columns are named by the first row's keys, which come from our code and never from a request.
+ */
 export function insertMany<Table extends keyof Tables>(
   db: Db,
   table: Table,
   rows: Partial<Row<Table>>[],
 ): InsertQueryBuilder<Tables, Table, InsertResult> {
-  const columns = Object.keys(rows[0] ?? {}) as AnyColumn<Tables, Table>[];
-  const values = rows.map((row) => columns.map((column) => (row as Record<string, unknown>)[column]));
-  const record = sql.join(
-    columns.map((column, index) => sql`${sql.lit(toSnakeCase(column))}, item -> ${sql.lit(index)}`),
-  );
+  const keys = Object.keys(rows[0] ?? {});
+  const columns = keys.map((key) => key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`));
+  const record = columns.map((column, index) => `'${column}', item -> '${keys[index]}'`);
   return db
     .insertInto(table)
-    .columns(columns)
+    .columns(keys as AnyColumn<Tables, Table>[])
     .expression(sql`
-      select ${sql.join(columns.map((column) => sql.ref(column)))}
-      from jsonb_array_elements(${JSON.stringify(values)}::jsonb) as item,
-        jsonb_populate_record(null::${sql.table(table)}, jsonb_build_object(${record}))`);
-}
-
-function toSnakeCase(name: string): string {
-  return name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+      select ${sql.raw(columns.map((column) => `given.${column}`).join())}
+      from jsonb_array_elements(${JSON.stringify(rows)}::jsonb) as item,
+        jsonb_populate_record(null::${sql.table(table)}, jsonb_build_object(${sql.raw(record.join())})) as given`);
 }

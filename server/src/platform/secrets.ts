@@ -2,7 +2,7 @@ import { createHmac, hkdfSync, randomBytes, timingSafeEqual } from 'node:crypto'
 import { CompactEncrypt, compactDecrypt } from 'jose';
 
 export interface Secrets {
-  accessTokenKey: Uint8Array;
+  accessTokenKey: Buffer;
   /** Encrypts and authenticates text for storage. */
   seal(text: string): Promise<string>;
   open(sealed: string): Promise<string>;
@@ -11,7 +11,7 @@ export interface Secrets {
 }
 
 export function createSecrets(secret: string): Secrets {
-  const keyFor = (purpose: string): Uint8Array => new Uint8Array(hkdfSync('sha256', secret, '', purpose, 32));
+  const keyFor = (purpose: string): Buffer => Buffer.from(hkdfSync('sha256', secret, '', purpose, 32));
   const sealKey = keyFor('seal');
   const digestKey = keyFor('digest');
   return {

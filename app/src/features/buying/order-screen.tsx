@@ -1,16 +1,18 @@
-import { type UseQueryResult, useMutation } from '@tanstack/react-query';
+import { type UseQueryResult, useMutation, useQuery } from '@tanstack/react-query';
 import { formatPesos, type Order } from '@wine/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api } from '@/platform/api/client';
+import { api, queries } from '@/platform/api/client';
+import { formatShort } from '@/platform/dates';
 import { useOnline } from '@/platform/network';
 import { providerPage } from '@/platform/provider-page';
 import { Button } from '@/ui/button';
 import { ErrorBanner, PendingScreen } from '@/ui/failure';
 import { Icon } from '@/ui/icon';
-import { Card, Divider, Row } from '@/ui/layout';
+import { Card, Column, Divider, Row } from '@/ui/layout';
 import { Banner, Legends, Statement } from '@/ui/notices';
+import { Photo } from '@/ui/photo';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useCountdown } from '@/ui/use-countdown';
@@ -35,6 +37,23 @@ function Countdown({ seconds }: { seconds: number }): ReactNode {
       <Text kind="label" color={color} style={{ fontVariant: ['tabular-nums'] }}>
         {t('buying.held', { time })}
       </Text>
+    </Row>
+  );
+}
+
+function EventHeader({ order }: { order: Order }): ReactNode {
+  const event = useQuery(queries.discovery.event.queryOptions({ input: { id: order.eventId } })).data;
+  return (
+    <Row gap={14}>
+      <Photo id={event?.coverPhoto} size="small" style={{ width: 64, height: 64, borderRadius: 12 }} />
+      <Column grow gap={2}>
+        {event && (
+          <Text kind="overline" color="accent">
+            {formatShort(event.startsAt)}
+          </Text>
+        )}
+        <Text kind="heading">{order.eventTitle}</Text>
+      </Column>
     </Row>
   );
 }
@@ -108,7 +127,7 @@ function Checkout({
         />
       )}
       <Card>
-        <Text kind="heading">{order.eventTitle}</Text>
+        <EventHeader order={order} />
         <AmountLines items={order.items} price={order} />
         <Divider />
         <Total cents={order.totalCents} />

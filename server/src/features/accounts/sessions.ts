@@ -21,10 +21,10 @@ function refreshToken(ctx: Context, { id, salt }: Row<'sessions'>, generation: n
   return `${id}.${generation}.${ctx.secrets.digest('refresh token', salt, generation)}`;
 }
 
-async function issue(ctx: Context, user: Row<'users'>, session: Row<'sessions'>): Promise<IssuedSession> {
+function issue(ctx: Context, user: Row<'users'>, session: Row<'sessions'>): IssuedSession {
   return {
     user,
-    accessToken: await signAccessToken(ctx, user.id),
+    accessToken: signAccessToken(ctx, user.id),
     expiresInSeconds: ACCESS_TOKEN_SECONDS,
     refreshToken: refreshToken(ctx, session, session.generation),
   };

@@ -20,13 +20,14 @@ export function holdsSeats({ status }: Pick<OrderRow, 'status'>): boolean {
 /** The same in SQL, written so that the partial index serves it. */
 export const holdingSeats = sql<boolean>`orders.status in ('pending', 'failed')`;
 
-export function readBuyerOrders(db: Db, eventId: string, userIds: string[]): Promise<OrderRow[]> {
-  return db
-    .selectFrom('orders')
-    .selectAll()
-    .where('eventId', '=', eventId)
-    .where('userId', '=', sql<string>`any(${userIds}::uuid[])`)
-    .execute();
+export async function readBuyerOrders(db: Db, eventId: string, userIds: string[]): Promise<OrderRow[]> {
+  // One index probe for each buyer, whatever the planner believes about an event that was empty a minute ago.
+  const { rows } = await sql<OrderRow>`
+    select own.* from unnest(${[...new Set(userIds)]}::uuid[]) as buyer,
+      lateral (select * from orders where event_id = ${eventId} and user_id = buyer offset 0) as own`.execute(
+    db,
+  );
+  return rows;
 }
 
 /** How many more tickets one buyer, with these orders for an event, may take. */

@@ -1,33 +1,53 @@
 import { type Discount, discountCodeKey } from '@wine/contract';
-import { type AttemptLimit, returnAttempt, spendAttempt } from '../../platform/attempts';
-import type { Context } from '../../platform/context';
+import { sql } from 'kysely';
+import { type AttemptLimit, findExhausted, spendAttempt } from '../../platform/attempts';
+import { createBatcher } from '../../platform/batches';
+import { type Context, perServer } from '../../platform/context';
 import { type Refusal, refusal } from '../../platform/errors';
-import type { Row } from '../../platform/tables';
 import { holdsSeats, readBuyerOrders } from './buyer-orders';
-import { hasUseLeft } from './inventory';
-
-type Code = Row<'discountCodes'>;
+import { type Code, hasUseLeft } from './inventory';
 
 const wrongCodes: AttemptLimit = { name: 'discount codes', max: 10, windowSeconds: 10 * 60 };
 
+interface Lookup {
+  userId: string;
+  key: string;
+}
+
+/** Misses are counted before any hit is answered, so a burst of guesses that holds the right one gains nothing. */
+async function lookUp(ctx: Context, eventId: string, lookups: Lookup[]): Promise<(Code | Error)[]> {
+  const { rows: codes } = await sql<Code & { key: string }>`
+    select discount_codes.* from discount_codes join events on events.id = event_id
+    where event_id = ${eventId} and key = any(${lookups.map(({ key }) => key)}::text[]) and status = 'published'`.execute(
+    ctx.db,
+  );
+  const found = await Promise.all(
+    lookups.map(
+      ({ userId, key }) =>
+        codes.find((code) => code.key === key) ??
+        spendAttempt(ctx, wrongCodes, userId).then(
+          () => refusal('DISCOUNT_UNKNOWN'),
+          (error: Error) => error,
+        ),
+    ),
+  );
+  const exhausted = await findExhausted(
+    ctx,
+    wrongCodes,
+    lookups.map(({ userId }) => userId),
+  );
+  return found.map((code, index) =>
+    code instanceof Error ? code : (exhausted.get(lookups[index]?.userId ?? '') ?? code),
+  );
+}
+
+const lookupQueue = perServer((ctx) =>
+  createBatcher<Lookup, Code>((eventId, lookups) => lookUp(ctx, eventId, lookups)),
+);
+
 /** Every lookup by a code's text comes through here, so holds are no way around the limit on guessing. */
-export async function findDiscount(
-  ctx: Context,
-  userId: string,
-  eventId: string,
-  text: string,
-): Promise<Code> {
-  await spendAttempt(ctx, wrongCodes, userId);
-  const code = await ctx.db
-    .selectFrom('discountCodes')
-    .innerJoin('events', 'events.id', 'discountCodes.eventId')
-    .selectAll('discountCodes')
-    .where('eventId', '=', eventId)
-    .where('key', '=', discountCodeKey(text))
-    .where('events.status', '=', 'published')
-    .executeTakeFirstOrThrow(() => refusal('DISCOUNT_UNKNOWN'));
-  await returnAttempt(ctx, wrongCodes, userId);
-  return code;
+export function findDiscount(ctx: Context, userId: string, eventId: string, text: string): Promise<Code> {
+  return lookupQueue(ctx)(eventId, { userId, key: discountCodeKey(text) });
 }
 
 export function discountRefusal(code: Code, now: Date): Refusal | null {

@@ -1,10 +1,13 @@
 import { type OfferedTicketType, type Stock, seatsLeft } from '@wine/contract';
 import { sql } from 'kysely';
+import { parseInstant } from '../../platform/clock';
 import type { Db, Trx } from '../../platform/db';
 import type { Row } from '../../platform/tables';
 
-export type TicketTypeStock = Row<'ticketTypes'>;
-type Code = Row<'discountCodes'>;
+type TicketTypeStock = Omit<Row<'ticketTypes'>, 'eventId'>;
+export type Code = Omit<Row<'discountCodes'>, 'eventId' | 'key'>;
+/** As JSON carries it. */
+type Stored<Value> = { [Key in keyof Value]: Date extends Value[Key] ? string | null : Value[Key] };
 type Claim = Pick<Row<'orders'>, 'items' | 'discountCodeId'>;
 type SeatState = 'free' | 'held' | 'sold';
 
@@ -40,46 +43,30 @@ export class Inventory {
     eventId: string,
     codeIds: (string | null)[] = [],
   ): Promise<Inventory | undefined> {
-    const rows = await db
-      .selectFrom('events')
-      .innerJoin('eventStock', 'eventStock.eventId', 'events.id')
-      .leftJoin('ticketTypes', 'ticketTypes.eventId', 'events.id')
-      .selectAll('ticketTypes')
-      .select(['title', 'status', 'endsAt', 'buyerLimit'])
-      .select([
-        'eventStock.capacity as eventCapacity',
-        'eventStock.sold as eventSold',
-        'eventStock.held as eventHeld',
-      ])
-      .select(
-        sql<boolean>`exists (select from seller_accounts where user_id = events.organizer_id and active)`.as(
-          'hasSeller',
-        ),
-      )
-      .where('events.id', '=', eventId)
-      .orderBy('position')
-      .execute();
+    // One statement, in plain SQL: it runs under the lock for every batch of holds.
+    const { rows } = await sql<EventOnSale & { types: Stored<TicketTypeStock>[]; codes: Stored<Code>[] }>`
+      select id, title, status, ends_at, buyer_limit, capacity, sold, held,
+        exists (select from seller_accounts where user_id = organizer_id and active) as has_seller,
+        (select coalesce(json_agg(type_row order by position), '[]') from (
+          select id, position, name, capacity, sold, held, price_cents as "priceCents", sales_start as "salesStart", sales_end as "salesEnd"
+          from ticket_types where event_id = events.id
+        ) as type_row) as types,
+        (select coalesce(json_agg(code_row), '[]') from (
+          select id, code, kind, value, used, max_uses as "maxUses", expires_at as "expiresAt"
+          from discount_codes where id = any(${[...new Set(codeIds)]}::uuid[])
+        ) as code_row) as codes
+      from events join event_stock on event_id = id where id = ${eventId}`.execute(db);
     if (!rows[0]) return undefined;
-    const {
-      title,
-      status,
-      endsAt,
-      buyerLimit,
-      hasSeller,
-      eventCapacity: capacity,
-      eventSold: sold,
-      eventHeld: held,
-    } = rows[0];
-    const types = rows.filter((row) => row.id !== null) as TicketTypeStock[];
-    const wanted = [...new Set(codeIds)].filter((id) => id !== null);
-    const codes =
-      wanted.length > 0
-        ? await db.selectFrom('discountCodes').selectAll().where('id', 'in', wanted).execute()
-        : [];
+    const { types, codes, ...event } = rows[0];
     return new Inventory(
-      { id: eventId, title, status, endsAt, buyerLimit, hasSeller, capacity, sold, held },
-      new Map(types.map((type) => [type.id, type])),
-      new Map(codes.map((code) => [code.id, code])),
+      event,
+      new Map(
+        types.map((type) => [
+          type.id,
+          { ...type, salesStart: parseInstant(type.salesStart), salesEnd: parseInstant(type.salesEnd) },
+        ]),
+      ),
+      new Map(codes.map((code) => [code.id, { ...code, expiresAt: parseInstant(code.expiresAt) }])),
     );
   }
 

@@ -16,7 +16,7 @@ export const photosFeature: Feature = {
     await app.register(multipart, { limits: { fileSize: limits.photoBytes, files: 1, fields: 4 } });
 
     app.post(PHOTO_UPLOAD_PATH, async (request) => {
-      const userId = await authenticate(ctx, request.headers.authorization);
+      const userId = authenticate(ctx, request.headers.authorization);
       await spendAttempt(ctx, uploads, userId);
       // What fails here is the upload itself: too large, cut short or malformed.
       const bytes = await request
