@@ -24,8 +24,8 @@ export interface ServerOptions {
   now?: () => Date;
   /** In place of the one that `config.smtp` chooses. */
   mailer?: Mailer;
-  /** Adds routes or hooks on the same port. */
-  extend?(app: FastifyInstance): Promise<void>;
+  /** Adds routes or hooks on the same port, before any job or sweep runs. */
+  extend?(app: FastifyInstance, ctx: Context): Promise<void>;
 }
 
 export interface Server {
@@ -72,7 +72,7 @@ export async function startServer({
 
     const app = await createHttp(ctx, router);
     closers.push(() => app.close());
-    await extend?.(app);
+    await extend?.(app, ctx);
     for (const feature of features) {
       await feature.start?.(ctx);
       await app.register(async (scope) => feature.mount?.(scope, ctx));

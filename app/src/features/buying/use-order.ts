@@ -3,6 +3,7 @@ import type { Order } from '@wine/contract';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { api, queries } from '@/platform/api/client';
+import { mayPass } from '@/platform/api/errors';
 import { refreshTickets } from '../tickets/ticket-store';
 import { emptyCart } from './cart';
 
@@ -16,7 +17,7 @@ export function useOrder(id: string, paymentId: string | undefined): UseQueryRes
   const query = useQuery({
     queryKey: queries.orders.get.queryKey({ input: { id } }),
     queryFn: () => api.payments.check({ id, paymentId }),
-    refetchInterval: ({ state }) => pollInterval(state.data),
+    refetchInterval: ({ state }) => (!state.error || mayPass(state.error)) && pollInterval(state.data),
     subscribed: useIsFocused(),
   });
   const paidEventId = query.data?.status === 'paid' && query.data.eventId;

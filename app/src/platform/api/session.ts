@@ -25,7 +25,9 @@ async function forgetPreviousUser(): Promise<void> {
 }
 
 async function adopt({ user, accessToken, expiresInSeconds, refreshToken }: Session): Promise<string> {
+  const startedIn = epoch;
   await refreshTokenStore.write(refreshToken);
+  if (startedIn !== epoch) throw new ORPCError('NOT_SIGNED_IN');
   access = { token: accessToken, renewAt: Date.now() + (expiresInSeconds - RENEW_EARLY_SECONDS) * 1000 };
   const isSameUser = account.get()?.user.id === user.id;
   await Promise.all([account.set({ user, expired: false }), isSameUser || forgetPreviousUser()]);

@@ -10,9 +10,7 @@ test('five webhooks, a poll and the recheck together issue four tickets and one 
   const [organizer, buyer] = [await createOrganizer(stack), await createUser(stack)];
   const event = await createEvent(stack, organizer);
   const { order, url } = await startCheckout(buyer, event, 4);
-  // Seen once already, so that inserting its row does not itself put the callers in line.
-  const { payment } = await stack.mercadoPago.pay(url, 'in_process');
-  await stack.mercadoPago.updatePayment(payment.id, 'approved', { notify: false });
+  const { payment } = await stack.mercadoPago.pay(url, 'approved', { notify: false });
   stack.clock.advance({ minutes: 2 });
 
   const [statuses] = await Promise.all([
