@@ -13,18 +13,20 @@ const PhotoAddress = v.object({ id: Id, size: v.picklist(Object.keys(photoSizes)
 
 export const photosFeature: Feature = {
   async mount(app, ctx) {
-    await app.register(multipart, { limits: { fileSize: limits.photoBytes, files: 1, fields: 4 } });
+    await app.register(multipart, {
+      throwFileSizeLimit: false,
+      limits: { fileSize: limits.photoBytes, files: 1, fields: 4 },
+    });
 
     app.post(PHOTO_UPLOAD_PATH, async (request) => {
       const userId = authenticate(ctx, request.headers.authorization);
       await spendAttempt(ctx, uploads, userId);
-      // What fails here is the upload itself: too large, cut short or malformed.
-      const bytes = await request
+      // What fails here is the upload itself: cut short or malformed.
+      const [file, bytes] = await request
         .file()
-        .then((file) => file?.toBuffer())
-        .catch((error: { statusCode?: number }) => {
-          throw refusal(error.statusCode === 413 ? 'TOO_LARGE' : 'INVALID_INPUT');
-        });
+        .then(async (part) => [part?.file, await part?.toBuffer()] as const)
+        .catch(() => Promise.reject(refusal('INVALID_INPUT')));
+      if (file?.truncated) throw refusal('TOO_LARGE');
       if (!bytes) throw refusal('INVALID_INPUT', { fields: { file: 'required' } });
       return { id: await storePhoto(ctx, userId, bytes) };
     });
