@@ -1,42 +1,52 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import type { Context } from '../../platform/context';
+import { createBatcher } from '../../platform/batches';
+import { type Context, perServer } from '../../platform/context';
 import type { Trx } from '../../platform/db';
 import type { Row } from '../../platform/tables';
 import { lockEvent } from '../events/event-lock';
-import { holdingSeats, holdsSeats, type OrderRow } from '../orders/buyer-orders';
+import { holdsSeats, type OrderRow } from '../orders/buyer-orders';
 import { UNDECIDED_STATUSES } from '../orders/read-order';
-import { sellOrder } from '../orders/sell-order';
+import { sellOrders } from '../orders/sell-orders';
 import type { ProviderPayment } from '../sellers/mercado-pago';
 
 type Payment = Row<'payments'> & { isRefunding: boolean };
 
-export interface OrderToSettle {
+interface OrderToSettle {
   id: string;
   eventId: string;
   collectorId: string;
 }
 
-const isRejected = ({ status }: { status: string }): boolean =>
-  status === 'rejected' || status === 'cancelled';
+interface Report {
+  order: OrderToSettle;
+  fetched: ProviderPayment[];
+}
 
-/** Returns those that are new or changed status. An answer that was overtaken by a newer one changes nothing. */
-function recordPayments(
-  trx: Trx,
-  order: OrderToSettle,
-  fetched: ProviderPayment[],
-): Promise<{ status: string }[]> {
-  const own = new Map(
-    fetched.filter(({ reference }) => reference === order.id).map((payment) => [payment.id, payment]),
-  );
-  const rows = [...own.values()].map(({ id, status, amountCents, updatedAt, currency, collectorId }) => {
-    const matchesOrder = currency === 'ARS' && collectorId === order.collectorId;
-    return { id, orderId: order.id, status, amountCents, updatedAt, matchesOrder };
-  });
-  if (rows.length === 0) return Promise.resolve([]);
-  return trx
+/** An order with its payments: `approved` are those not yet spent or owed back, and `covering` those that would pay it. */
+interface Case {
+  order: OrderRow;
+  payments: Payment[];
+  approved: Payment[];
+  covering: Payment[];
+}
+
+/** Returns the ids of those that are new or changed status. An answer that was overtaken by a newer one changes nothing. */
+async function recordPayments(trx: Trx, reports: Report[]): Promise<Set<string>> {
+  const rows = reports
+    .flatMap(({ order, fetched }) =>
+      fetched
+        .filter(({ reference }) => reference === order.id)
+        .map(({ id, status, amountCents, updatedAt, currency, collectorId }) => {
+          const matchesOrder = currency === 'ARS' && collectorId === order.collectorId;
+          return { id, orderId: order.id, status, amountCents, updatedAt, matchesOrder };
+        }),
+    )
+    .sort((a, b) => a.updatedAt.getTime() - b.updatedAt.getTime());
+  if (rows.length === 0) return new Set();
+  const changed = await trx
     .insertInto('payments')
-    .values(rows)
+    .values([...new Map(rows.map((row) => [row.id, row])).values()])
     .onConflict((conflict) =>
       conflict
         .column('id')
@@ -44,9 +54,12 @@ function recordPayments(
         .whereRef('excluded.updatedAt', '>=', 'payments.updatedAt')
         .whereRef('excluded.status', '<>', 'payments.status'),
     )
-    .returning('status')
+    .returning('id')
     .execute();
+  return new Set(changed.map(({ id }) => id));
 }
+
+const isSettled = ({ status }: OrderRow): boolean => status === 'paid' || status === 'refunded';
 
 /** One payment of the whole total, or several that add up to it exactly. */
 function paymentsCovering(totalCents: number, approved: Payment[]): Payment[] {
@@ -55,87 +68,107 @@ function paymentsCovering(totalCents: number, approved: Payment[]): Payment[] {
   return approved.reduce((sum, { amountCents }) => sum + amountCents, 0) === totalCents ? approved : [];
 }
 
-async function oweRefunds(
-  ctx: Context,
-  trx: Trx,
-  payments: Payment[],
-  reason: Row<'refunds'>['reason'],
-): Promise<void> {
-  if (payments.length === 0) return;
-  const owed = { reason, status: 'owed' as const, createdAt: ctx.clock.now() };
-  await trx
-    .insertInto('refunds')
-    .values(
-      payments.map(({ id, amountCents }) => ({ id: randomUUID(), paymentId: id, amountCents, ...owed })),
-    )
+async function readCases(trx: Trx, orderIds: string[]): Promise<Case[]> {
+  const orders = await trx
+    .selectFrom('orders')
+    .selectAll()
+    .where('id', 'in', orderIds)
+    .orderBy('createdAt')
     .execute();
+  const { rows } = await sql<Payment>`
+    select *, exists (select from refunds where payment_id = payments.id) as is_refunding from payments
+    where order_id = any(${orderIds}::uuid[]) and matches_order order by updated_at`.execute(trx);
+  return orders.map((order) => {
+    const payments = rows.filter(({ orderId }) => orderId === order.id);
+    const approved = payments.filter(
+      ({ status, applied, isRefunding }) => status === 'approved' && !applied && !isRefunding,
+    );
+    return {
+      order,
+      payments,
+      approved,
+      covering: isSettled(order) ? [] : paymentsCovering(order.totalCents, approved),
+    };
+  });
 }
 
-/** Every approved payment ends as tickets or as a refund owed; a part payment waits while the hold lasts. */
-async function placeApprovals(ctx: Context, trx: Trx, order: OrderRow, approved: Payment[]): Promise<void> {
-  if (order.status === 'paid' || order.status === 'refunded')
-    return oweRefunds(ctx, trx, approved, 'surplus');
-  const covering = paymentsCovering(order.totalCents, approved);
-  if (covering.length === 0) {
-    const useless = approved.filter(
-      ({ amountCents }) => !holdsSeats(order) || amountCents > order.totalCents,
-    );
-    return oweRefunds(ctx, trx, useless, 'wrong_amount');
-  }
-  if (!(await sellOrder(ctx, trx, order))) return oweRefunds(ctx, trx, approved, 'too_late');
-  await trx
-    .updateTable('payments')
-    .set({ applied: true })
-    .where(
-      'id',
-      'in',
-      covering.map(({ id }) => id),
-    )
-    .execute();
-  await oweRefunds(
+/** Every approved payment that bought nothing is owed back, except a part payment while the hold lasts. */
+function refundReason(
+  { order, covering }: Case,
+  payment: Payment,
+  isSold: boolean,
+): Row<'refunds'>['reason'] | null {
+  if (isSold || isSettled(order)) return covering.includes(payment) ? null : 'surplus';
+  if (covering.length > 0) return 'too_late';
+  return holdsSeats(order) && payment.amountCents < order.totalCents ? null : 'wrong_amount';
+}
+
+/** Only news moves an open order: an old rejection must not fail the buyer's next try. */
+function openStatus({ order, payments, approved }: Case, changed: Set<string>): OrderRow['status'] {
+  const news = payments.filter(({ id }) => changed.has(id));
+  if (!holdsSeats(order) || news.length === 0) return order.status;
+  const isWaiting = approved.length > 0 || payments.some(({ status }) => UNDECIDED_STATUSES.includes(status));
+  return !isWaiting && news.some(({ status }) => status === 'rejected' || status === 'cancelled')
+    ? 'failed'
+    : 'pending';
+}
+
+async function settleBatch(ctx: Context, trx: Trx, eventId: string, reports: Report[]): Promise<void> {
+  await lockEvent(trx, eventId);
+  const changed = await recordPayments(trx, reports);
+  const cases = await readCases(
+    trx,
+    reports.map(({ order }) => order.id),
+  );
+  const sold = await sellOrders(
     ctx,
     trx,
-    approved.filter((payment) => !covering.includes(payment)),
-    'surplus',
+    eventId,
+    cases.filter(({ covering }) => covering.length > 0).map(({ order }) => order),
   );
+
+  const spent = cases.flatMap(({ order, covering }) => (sold.has(order) ? covering.map(({ id }) => id) : []));
+  if (spent.length > 0)
+    await trx.updateTable('payments').set({ applied: true }).where('id', 'in', spent).execute();
+  const refunds = cases.flatMap((open) =>
+    open.approved.flatMap((payment) => {
+      const reason = refundReason(open, payment, sold.has(open.order));
+      const { id: paymentId, amountCents } = payment;
+      return reason
+        ? {
+            id: randomUUID(),
+            paymentId,
+            amountCents,
+            reason,
+            status: 'owed' as const,
+            createdAt: ctx.clock.now(),
+          }
+        : [];
+    }),
+  );
+  if (refunds.length > 0) await trx.insertInto('refunds').values(refunds).execute();
+  for (const status of ['pending', 'failed'] as const) {
+    const ids = cases
+      .filter(
+        (open) =>
+          !sold.has(open.order) && open.order.status !== status && openStatus(open, changed) === status,
+      )
+      .map(({ order }) => order.id);
+    if (ids.length > 0) await trx.updateTable('orders').set({ status }).where('id', 'in', ids).execute();
+  }
 }
+
+const settleQueue = perServer((ctx) =>
+  createBatcher<Report, void>(async (eventId, reports) => {
+    await ctx.db.transaction().execute((trx) => settleBatch(ctx, trx, eventId, reports));
+    return reports.map(() => undefined);
+  }),
+);
 
 /**
  * The one way in which payments change an order, for the webhook, the buyer's poll and the recheck alike.
  * Any number of calls, with the same payments in any order, have the effect of one.
  */
-export function settleOrder(ctx: Context, target: OrderToSettle, fetched: ProviderPayment[]): Promise<void> {
-  return ctx.db.transaction().execute(async (trx) => {
-    await lockEvent(trx, target.eventId);
-    const changed = await recordPayments(trx, target, fetched);
-    const order = await trx
-      .selectFrom('orders')
-      .selectAll()
-      .where('id', '=', target.id)
-      .executeTakeFirstOrThrow();
-    const payments = await trx
-      .selectFrom('payments')
-      .selectAll()
-      .select(sql<boolean>`exists (select from refunds where payment_id = payments.id)`.as('isRefunding'))
-      .where('orderId', '=', order.id)
-      .where('matchesOrder', '=', true)
-      .orderBy('updatedAt')
-      .execute();
-
-    const approved = payments.filter(
-      ({ status, applied, isRefunding }) => status === 'approved' && !applied && !isRefunding,
-    );
-    if (approved.length > 0) await placeApprovals(ctx, trx, order, approved);
-    // Only news moves an open order: an old rejection must not fail the buyer's next try.
-    if (changed.length > 0 && approved.length === 0) {
-      const hasFailed =
-        changed.some(isRejected) && !payments.some(({ status }) => UNDECIDED_STATUSES.includes(status));
-      await trx
-        .updateTable('orders')
-        .set({ status: hasFailed ? 'failed' : 'pending' })
-        .where('id', '=', order.id)
-        .where(holdingSeats)
-        .execute();
-    }
-  });
+export function settleOrder(ctx: Context, order: OrderToSettle, fetched: ProviderPayment[]): Promise<void> {
+  return settleQueue(ctx)(order.eventId, { order, fetched });
 }
