@@ -11,6 +11,8 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: 'ar.wineevents.app', supportsTablet: true },
   android: { package: 'ar.wineevents.app' },
+  // Push tokens are issued for this Expo project.
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
   web: { output: 'single' },
   plugins: [
     ['expo-router', { asyncRoutes: { web: true } }],
@@ -24,6 +26,8 @@ const config: ExpoConfig = {
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
+    ['expo-location', { locationWhenInUsePermission: 'Usamos tu ubicación para mostrarte eventos cerca.' }],
+    'expo-notifications',
     'expo-secure-store',
     'expo-localization',
   ],

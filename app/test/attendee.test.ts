@@ -29,6 +29,7 @@ test('sign up, pay with a code, and show the ticket after a restart with no netw
   await phone.launch();
   await phone.type({ Code: await backstage.codeFor(email) });
   await phone.press('Confirm');
+  await phone.type({ 'Search tastings, bars, wineries': title });
   await phone.press(new RegExp(title), 'link');
   await phone.press('Buy tickets');
   await phone.press('Add one: General');
@@ -68,10 +69,7 @@ test('a restart keeps the sign-in, and signing out leaves nothing behind', async
   await phone.see('Valid');
   expect(stored()).toContain(ticket.qrPayload);
   await phone.press('Profile', 'tab');
-  await phone.press('Sign out');
-  await phone.see('Sign out?');
-  await phone.fire(phone.screen.getAllByRole('button', { name: 'Sign out' }).at(-1), 'press');
-  await phone.see('Browse without an account');
+  await phone.signOut();
   await phone.until(() => expect(mockDevice.keychain.size).toBe(0));
   expect(stored()).not.toMatch(new RegExp(`${ticket.id}|${buyer.email}`));
 });

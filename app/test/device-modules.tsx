@@ -88,3 +88,32 @@ jest.mock('expo-file-system', () => ({
     }
   },
 }));
+
+jest.mock('expo-location', () => {
+  const permission = async () => ({ granted: Boolean(mockDevice.coords) });
+  return {
+    Accuracy: {},
+    getForegroundPermissionsAsync: permission,
+    requestForegroundPermissionsAsync: permission,
+    getCurrentPositionAsync: async () => mockDevice,
+  };
+});
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  setNotificationHandler() {},
+  setNotificationChannelAsync: async (id) => void mockDevice.channels.push(id),
+  getPermissionsAsync: async () => ({ status: mockDevice.pushPermission }),
+  async requestPermissionsAsync() {
+    mockDevice.pushPermission = mockDevice.answerToPushes;
+    return { status: mockDevice.pushPermission };
+  },
+  getExpoPushTokenAsync: async () => ({ data: mockDevice.pushToken }),
+  getLastNotificationResponse: () =>
+    mockDevice.tapped ? { notification: { request: { content: mockDevice.tapped } } } : null,
+  clearLastNotificationResponse() {
+    mockDevice.tapped = null;
+  },
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+  addNotificationReceivedListener: () => ({ remove() {} }),
+}));

@@ -51,6 +51,10 @@ beforeEach(() => {
     keychain: new Map(),
     keptAwake: new Set(),
     buzzes: [],
+    channels: [],
+    pushPermission: 'undetermined',
+    answerToPushes: 'granted',
+    pushToken: `ExponentPushToken[${Math.random().toString(36).slice(2)}]`,
     openDatabase(name) {
       const database = new Database(join(folder, name));
       // A killed app writes nothing more.
@@ -122,6 +126,12 @@ export const phone = {
   async passAgeGate(birthDate = '1990-05-17') {
     await phone.pick('Date of birth', `${birthDate}T12:00:00Z`);
     await phone.press('Continue');
+  },
+  async signOut() {
+    await phone.press('Sign out');
+    await phone.see('Sign out?');
+    await phone.fire(phone.screen.getAllByRole('button', { name: 'Sign out' }).at(-1), 'press');
+    await phone.see('Browse without an account');
   },
   async signIn({ email, password }) {
     await phone.launch();

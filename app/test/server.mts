@@ -3,6 +3,7 @@ import {
   createEvent,
   createOrganizer,
   createUser,
+  createVenue,
   drawPicture,
 } from '@wine/server/test/builders';
 import { startStack } from '@wine/server/test/stack';
@@ -22,6 +23,10 @@ const actions = {
   createEvent: (email, options) => createEvent(stack, users.get(email), options),
   buyTickets: (email, event, quantity) => buyTickets(stack, users.get(email), event, quantity),
   callAs: (email, area, name, input) => users.get(email).api[area][name](input),
+  createVenue: (email, options) => createVenue(stack, users.get(email), options),
+  isRegistered: async (token) =>
+    (await stack.ctx.db.selectFrom('devices').selectAll().where('token', '=', token).execute()).length > 0,
+  pushesTo: (token) => stack.catchUp().then(() => stack.expoPush.delivered.filter(({ to }) => to === token)),
   codeFor: stack.codeFor,
   pay: stack.mercadoPago.pay,
   authorize: stack.mercadoPago.authorize,

@@ -1,12 +1,13 @@
 #!/usr/bin/env node
 import { fileURLToPath } from 'node:url';
 import {
-  migrateDatabase,
+  importPlaces,
   readBaseConfig,
   readServeConfig,
   type Server,
   StartupError,
   startServer,
+  withDatabase,
 } from '@wine/server';
 import { program } from 'commander';
 import { pino } from 'pino';
@@ -43,8 +44,33 @@ program
   .description("bring the database up to date: DATABASE_URL's, or else the demo's")
   .action(async () => {
     const config = readBaseConfig();
-    const ran = await migrateDatabase(config, pino({ level: config.logLevel }));
+    const ran = await withDatabase(
+      config,
+      pino({ level: config.logLevel }),
+      async (_db, migrationsRun) => migrationsRun,
+    );
     console.log(ran.length > 0 ? `Ran ${ran.join(', ')}.` : 'The database is up to date.');
+  });
+
+program
+  .command('import-places')
+  .description("load Georef's localities (NDJSON or CSV) and street blocks (NDJSON)")
+  .argument('<sources...>', 'files or URLs')
+  .option(
+    '--province <name>',
+    'only this province; give it again for more',
+    (name, names: string[]) => [...names, name],
+    [],
+  )
+  .action(async (sources: string[], { province: provinces }: { province: string[] }) => {
+    const config = readBaseConfig();
+    const onProgress = (read: number): void => console.error(`Read ${read.toLocaleString('en')} records…`);
+    const { localities, streets, blocks } = await withDatabase(
+      config,
+      pino({ level: config.logLevel }),
+      (db) => importPlaces(db, { sources, provinces, onProgress }),
+    );
+    console.log(`Imported ${localities} cities and zones, ${streets} streets and ${blocks} blocks.`);
   });
 
 await program.parseAsync().catch((error: unknown) => {

@@ -3,6 +3,7 @@ import { accounts } from './routes/accounts';
 import { discovery } from './routes/discovery';
 import { door } from './routes/door';
 import { events } from './routes/events';
+import { agenda, favourites, notifications } from './routes/following';
 import { orders, payments } from './routes/orders';
 import { places } from './routes/places';
 import { sales } from './routes/sales';
@@ -24,6 +25,9 @@ export const contract = {
   payments,
   door,
   sales,
+  agenda,
+  favourites,
+  notifications,
 };
 
 export type ApiClient = ContractRouterClient<typeof contract>;

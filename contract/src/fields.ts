@@ -83,3 +83,8 @@ export const pageOf = <Item extends v.GenericSchema>(item: Item) =>
   v.object({ items: v.array(item), nextCursor: v.nullable(v.string()) });
 
 export const Done = v.object({});
+
+export const QueryLat = v.pipe(QueryNumber, Position.entries.lat);
+export const QueryLng = v.pipe(QueryNumber, Position.entries.lng);
+
+export const When = v.optional(v.picklist(['upcoming', 'past'], 'invalid'), 'upcoming');

@@ -1,5 +1,6 @@
 import { expect, test } from '../fixtures';
 import { confirmCode, passAgeGate, startSignUp, yearsAgo } from '../steps/accounts';
+import { searchBox } from '../steps/explore';
 import { button, field, heading, openTab, text } from '../steps/ui';
 
 test('the e-mailed code opens Explore with no password prompt', async ({ page, stack }) => {
@@ -13,7 +14,7 @@ test('the e-mailed code opens Explore with no password prompt', async ({ page, s
   // As when the phone closes the app while its owner reads the mail.
   await page.goto('/');
   await confirmCode(page, stack, 'ines@example.com');
-  await expect(heading(page, 'Explore')).toBeVisible();
+  await expect(searchBox(page)).toBeVisible();
   await expect(field(page, 'Password')).toHaveCount(0);
   await openTab(page, 'Profile');
   await expect(heading(page, 'Inés Ñáñez')).toBeVisible();

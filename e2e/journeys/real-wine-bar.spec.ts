@@ -73,6 +73,7 @@ test('a real wine bar is published through the editors, sells a ticket and scans
   await passAgeGate(phone);
   await startSignUp(phone, 'vecina@example.com');
   await confirmCode(phone, stack, 'vecina@example.com');
+  await phone.getByRole('searchbox').fill('cata de la casa');
   await phone.getByRole('link', { name: /Cata de la casa/ }).click();
   await expect(text(phone, row.direccion_completa)).toBeVisible();
   await expect(text(phone, '21:30 – 01:00')).toBeVisible();

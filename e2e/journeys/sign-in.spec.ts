@@ -1,6 +1,7 @@
 import { buyTickets, createEvent, createOrganizer, createUser } from '@wine/server/test/builders';
 import { expect, test } from '../fixtures';
 import { confirmCode, passAgeGate, signIn, signOut, startSignUp, submitSignIn } from '../steps/accounts';
+import { searchBox } from '../steps/explore';
 import { openHub } from '../steps/organizer';
 import { button, field, heading, openTab, text } from '../steps/ui';
 
@@ -44,7 +45,7 @@ test('a code can be sent again after 60 s', async ({ page, stack }) => {
   await expect(button(page, /^Resend code in/)).toBeDisabled();
   expect(await stack.mailsTo('otra-vez@example.com')).toHaveLength(2);
   await confirmCode(page, stack, 'otra-vez@example.com');
-  await expect(heading(page, 'Explore')).toBeVisible();
+  await expect(searchBox(page)).toBeVisible();
 });
 
 test('a reset by code signs in; the other device keeps its tickets and is asked to sign in', async ({
@@ -61,7 +62,7 @@ test('a reset by code signs in; the other device keeps its tickets and is asked 
   await button(other, 'Send code').click();
   await field(other, 'New password').fill('a new password');
   await confirmCode(other, stack, user.email);
-  await expect(heading(other, 'Explore')).toBeVisible();
+  await expect(searchBox(other)).toBeVisible();
 
   await page.reload();
   await expect(text(page, 'Your sign-in has expired')).toBeVisible();

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { PASSWORD } from '@wine/server/test/builders';
 import type { Stack } from '@wine/server/test/stack';
 import { expect } from '../fixtures';
+import { searchBox } from './explore';
 import { button, field, fillIn, heading } from './ui';
 
 export function yearsAgo(years: number) {
@@ -23,7 +24,7 @@ export async function submitSignIn(page: Page, email: string, password = PASSWOR
 export async function signIn(page: Page, { email }: { email: string }) {
   await passAgeGate(page);
   await submitSignIn(page, email);
-  await expect(heading(page, 'Explore')).toBeVisible();
+  await expect(searchBox(page)).toBeVisible();
 }
 
 /** From Sign in to the screen that asks for the code. */

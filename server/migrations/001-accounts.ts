@@ -37,14 +37,4 @@ export const accounts = [
     count int not null,
     resets_at timestamptz not null
   )`,
-
-  `create table places (
-    id int generated always as identity primary key,
-    name text not null,
-    province text not null,
-    search_text text not null,
-    prominence int not null,
-    lat float8 not null,
-    lng float8 not null
-  )`,
 ];

@@ -1,8 +1,12 @@
 import { sql } from 'kysely';
 import { accountRoutes, accountsFeature } from './features/accounts/routes';
-import { discoveryRoutes } from './features/discovery/routes';
+import { agendaFeature, agendaRoutes } from './features/agenda/routes';
+import { discoveryFeature, discoveryRoutes, placeSearchRoute } from './features/discovery/routes';
 import { doorRoutes } from './features/door/routes';
 import { eventRoutes, eventsFeature } from './features/events/routes';
+import { favouriteRoutes, favouritesFeature } from './features/favourites/routes';
+import { flagsRoute } from './features/flags/routes';
+import { notificationRoutes, notificationsFeature } from './features/notifications/routes';
 import { orderRoutes, ordersFeature } from './features/orders/routes';
 import { paymentRoutes, paymentsFeature } from './features/payments/routes';
 import { photosFeature } from './features/photos/routes';
@@ -15,6 +19,7 @@ import { openApi } from './platform/api';
 import type { Feature } from './platform/feature';
 
 const serviceRoutes = {
+  flags: flagsRoute,
   health: openApi.service.health.handler(async ({ context: { ctx } }) => {
     await sql`select 1`.execute(ctx.db);
     return { status: 'ok' };
@@ -29,7 +34,7 @@ const serviceRoutes = {
 export const router = openApi.router({
   service: serviceRoutes,
   accounts: accountRoutes,
-  places: placeRoutes,
+  places: { ...placeRoutes, search: placeSearchRoute },
   sellers: sellerRoutes,
   venues: venueRoutes,
   events: eventRoutes,
@@ -39,14 +44,21 @@ export const router = openApi.router({
   payments: paymentRoutes,
   door: doorRoutes,
   sales: salesRoutes,
+  agenda: agendaRoutes,
+  favourites: favouriteRoutes,
+  notifications: notificationRoutes,
 });
 
 export const features: Feature[] = [
   accountsFeature,
   placesFeature,
   photosFeature,
+  notificationsFeature,
   sellersFeature,
   eventsFeature,
+  discoveryFeature,
+  favouritesFeature,
+  agendaFeature,
   ticketsFeature,
   ordersFeature,
   paymentsFeature,

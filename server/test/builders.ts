@@ -195,3 +195,10 @@ export async function buyTickets(
   }
   return (await buyer.api.tickets.mine({ limit: 200 })).items.filter(({ orderId }) => orderId === order.id);
 }
+
+/** Registers a push token for a sign-in, as the phone app does, and returns it. */
+export async function registerPhone(user: TestUser, { sessionId } = user.session) {
+  const token = `ExponentPushToken[${randomUUID()}]`;
+  await user.api.notifications.registerDevice({ token, sessionId });
+  return token;
+}

@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createMercadoPago } from '@wine/simulators';
+import { createExpoPush, createMercadoPago } from '@wine/simulators';
 import Fastify from 'fastify';
 import getPort from 'get-port';
 import { pino } from 'pino';
@@ -21,7 +21,7 @@ const credentials = {
   webhookSecret: 'test-webhook-secret',
 };
 
-/** The real server on loopback, with a simulated Mercado Pago, a mailbox and a clock that tests can move. */
+/** The real server on loopback, with simulated payments and pushes, a mailbox and a clock that tests can move. */
 export async function startStack({ databaseUrl, webDir, config: overrides }: StackOptions = {}) {
   let skew = 0;
   const clock = {
@@ -40,7 +40,10 @@ export async function startStack({ databaseUrl, webDir, config: overrides }: Sta
     allowHttp: true,
     now: clock.now,
   });
-  const provider = Fastify({ forceCloseConnections: true }).register(mercadoPago.plugin);
+  const expoPush = createExpoPush({ accessToken: 'test-push-token', now: clock.now });
+  const provider = Fastify({ forceCloseConnections: true })
+    .register(mercadoPago.plugin)
+    .register(expoPush.plugin);
   await provider.listen({ port: providerPort });
 
   const dataDir = await mkdtemp(join(tmpdir(), 'wine-test-'));
@@ -52,6 +55,7 @@ export async function startStack({ databaseUrl, webDir, config: overrides }: Sta
     secret: 'a secret that only the tests ever use',
     trustedProxies: [],
     smtp: null,
+    push: { url: providerUrl, accessToken: 'test-push-token' },
     mercadoPago: { ...credentials, apiUrl: providerUrl, authUrl: providerUrl },
     simulatedPayments: true,
     ...overrides,
@@ -69,7 +73,7 @@ export async function startStack({ databaseUrl, webDir, config: overrides }: Sta
 
   /** Everything mailed to an address so far, once the jobs that are ready have run. */
   async function mailsTo(email: string) {
-    await servers[0].ctx.jobs.drain();
+    for (const { ctx } of servers) await ctx.jobs.drain();
     return mails.filter(({ to }) => to === email);
   }
 
@@ -78,6 +82,7 @@ export async function startStack({ databaseUrl, webDir, config: overrides }: Sta
     config,
     clock,
     mercadoPago,
+    expoPush,
     /** The API as a visitor. */
     api: createClient(url),
     get ctx() {

@@ -4,18 +4,13 @@ export const events = {
   course: ['Curso', 'Course'],
   experience: ['Experiencia', 'Experience'],
   other: ['Otro', 'Other'],
-  intro: ['Las próximas catas, ferias y visitas.', 'The next tastings, fairs and visits.'],
-  none: ['Todavía no hay eventos', 'No events yet'],
-  noneHelp: [
-    '¿Organizás catas? Publicá la primera desde tu perfil.',
-    'Do you run tastings? Publish the first from your profile.',
-  ],
   updated: ['Actualizado: {{when}}', 'Last updated {{when}}'],
   from: ['Desde {{price}}', 'From {{price}}'],
   about: ['Sobre el evento', 'About'],
   by: ['Organiza {{name}}', 'Hosted by {{name}}'],
   photo: ['Foto {{number}}', 'Photo {{number}}'],
   tickets: ['Entradas', 'Tickets'],
+  over: ['Este evento ya terminó', 'This event is over'],
   buy: ['Comprar entradas', 'Buy tickets'],
 } as const;
 

@@ -33,7 +33,10 @@ export const common = {
   city: ['Ciudad', 'City'],
   searchCity: ['Buscá por nombre', 'Search by name'],
   noCity: ['No encontramos esa ciudad. Probá con una cercana.', 'No such city. Try one nearby.'],
-  cityCredit: ['Ciudades: GeoNames (CC BY 4.0)', 'Cities: GeoNames (CC BY 4.0)'],
+  placeCredit: [
+    'Lugares: GeoNames, Georef e INDEC (CC BY 4.0)',
+    'Places: GeoNames, Georef and INDEC (CC BY 4.0)',
+  ],
   free: ['Gratis', 'Free'],
   upcoming: ['Próximos', 'Upcoming'],
   past: ['Pasados', 'Past'],

@@ -2,10 +2,24 @@ import type { Language } from '@wine/contract';
 import { accounts } from './accounts';
 import { buying, events, tickets } from './attendee';
 import { common, errors, problems } from './common';
+import { explore, following } from './discovery';
 import { door, editor, organizer } from './organizer';
 
 /** Each entry is `[Spanish, English]`, so neither language can lack one. */
-const areas = { common, errors, problems, accounts, events, buying, tickets, organizer, editor, door };
+const areas = {
+  common,
+  errors,
+  problems,
+  accounts,
+  events,
+  buying,
+  tickets,
+  organizer,
+  editor,
+  door,
+  explore,
+  following,
+};
 
 type Catalogue = {
   [Area in keyof typeof areas]: {

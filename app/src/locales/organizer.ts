@@ -99,6 +99,13 @@ export const editor = {
   zone: ['Barrio o zona', 'Neighbourhood or zone'],
   map: ['Mapa', 'Map'],
   mapHint: ['Tocá el mapa o arrastrá el pin hasta la puerta.', 'Tap the map, or drag the pin to the door.'],
+  approximate: ['La ubicación es aproximada', 'The position is approximate'],
+  approximateHelp: [
+    'Mové el pin hasta la puerta, o confirmalo si ya está bien.',
+    'Move the pin to the door, or confirm it if it is right.',
+  ],
+  confirmPin: ['Confirmar el pin', 'Confirm the pin'],
+  useArea: ['¿Queda en {{area}}? Usar', 'Is it in {{area}}? Use that'],
   coordinates: ['Coordenadas', 'Coordinates'],
   coordinatesHint: [
     'También podés pegarlas desde una app de mapas.',

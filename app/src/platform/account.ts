@@ -4,6 +4,7 @@ import { snapshotAtom, store, stored, writeDeviceState } from './device-state';
 
 interface Account {
   user: User;
+  sessionId: string;
   /** The server ended the sign-in. The user, and what is stored for them, stay. */
   expired: boolean;
 }

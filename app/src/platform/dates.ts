@@ -39,6 +39,8 @@ export function formatDate(day: string): string {
   return formatDay(day, { day: 'numeric', month: 'short', year: 'numeric' });
 }
 
+export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+
 /** Day 0 is Sunday. */
 export function weekdayName(day: number): string {
   return formatDay(`2023-01-0${day + 1}`, { weekday: 'long' });

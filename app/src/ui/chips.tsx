@@ -1,9 +1,36 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Touchable } from './button';
-import { Icon } from './icon';
+import { Icon, type IconName } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
 import { radius, themed } from './theme';
+
+interface ChipProps {
+  label: string;
+  isChosen: boolean;
+  role?: 'radio' | 'checkbox' | 'button';
+  icon?: IconName;
+  onPress(): unknown;
+}
+
+export function Chip({ label, isChosen, role = 'checkbox', icon, onPress }: ChipProps): ReactNode {
+  const styles = useStyles();
+  const color = isChosen ? 'accent' : 'ink';
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : isChosen}
+      onPress={() => void onPress()}
+      style={[styles.chip, isChosen && styles.chosen]}
+    >
+      {(icon || isChosen) && <Icon name={icon ?? 'check'} color={color} size={16} />}
+      <Text kind="label" color={color}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
 
 export interface ChipsProps<Value> {
   label: string;
@@ -19,28 +46,30 @@ export function Chips<Value extends string | null>({
   value,
   onChange,
 }: ChipsProps<Value>): ReactNode {
-  const styles = useStyles();
   return (
     <Row wrap gap={8} role="radiogroup" aria-label={label}>
-      {options.map((option) => {
-        const isChosen = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={isChosen}
-            onPress={() => void onChange(option.value)}
-            style={[styles.chip, isChosen && styles.chosen]}
-          >
-            {isChosen && <Icon name="check" color="accent" size={16} />}
-            <Text kind="label" color={isChosen ? 'accent' : 'ink'}>
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          role="radio"
+          label={option.label}
+          isChosen={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
     </Row>
   );
+}
+
+export type When = 'upcoming' | 'past';
+
+export function WhenChips({ value, onChange }: { value: When; onChange(value: When): void }): ReactNode {
+  const { t } = useTranslation();
+  const options = (['upcoming', 'past'] as const).map((when) => ({
+    value: when,
+    label: t(`common.${when}`),
+  }));
+  return <Chips label={t('editor.when')} options={options} value={value} onChange={onChange} />;
 }
 
 const useStyles = themed((colors) => ({

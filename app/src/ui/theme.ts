@@ -62,6 +62,8 @@ export const doorColors = {
 };
 
 export const scrim = 'rgba(23, 17, 20, 0.55)';
+/** The one shadow, for what floats over a map. */
+export const floating = { boxShadow: '0 2px 10px rgba(23, 17, 20, 0.25)' };
 export const radius = { control: 12, surface: 16, round: 999 };
 export const GUTTER = 20;
 export const CONTROL_HEIGHT = 52;

@@ -45,6 +45,7 @@ export type User = v.InferOutput<typeof User>;
 
 export const Session = v.object({
   user: User,
+  sessionId: v.string(),
   accessToken: v.string(),
   expiresInSeconds: v.number(),
   /** Null when it went into the cookie. */

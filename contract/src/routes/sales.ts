@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { ById, pageOf, pageQuery } from '../fields';
+import { ById, pageOf, pageQuery, When } from '../fields';
 import { userRoute } from '../route';
 import { EventStatus } from './events';
 
@@ -25,9 +25,7 @@ export const sales = {
     '/organizer/events',
     'My events with their sales: those to come, soonest first, or past ones, latest first',
   )
-    .input(
-      v.object({ ...pageQuery, when: v.optional(v.picklist(['upcoming', 'past'], 'invalid'), 'upcoming') }),
-    )
+    .input(v.object({ ...pageQuery, when: When }))
     .output(pageOf(EventSales)),
   event: userRoute('GET', '/organizer/events/{id}/sales', "One event's sales").input(ById).output(EventSales),
 };

@@ -12,7 +12,13 @@ export const ServiceConfig = v.object({
 });
 export type ServiceConfig = v.InferOutput<typeof ServiceConfig>;
 
+/** `exploreMap` off leaves Explore as a list, as when the map's provider is down. */
+export const Flags = v.object({ exploreMap: v.boolean() });
+export type Flags = v.InferOutput<typeof Flags>;
+export const defaultFlags: Flags = { exploreMap: true };
+
 export const service = {
+  flags: openRoute('GET', '/flags', 'Which features are switched on').output(Flags),
   health: openRoute('GET', '/health', 'Whether the server reaches its database').output(
     v.object({ status: v.literal('ok') }),
   ),

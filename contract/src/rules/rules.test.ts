@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { isAdult } from './age';
 import { formatAmount, formatPesos, parsePesos } from './money';
+import { isOpenAt } from './opening-hours';
 import { priceOrder } from './price';
 import { onlyLeft } from './stock';
 import { decodeQrPayload, encodeQrPayload, parseShortCode } from './ticket-code';
@@ -102,4 +103,16 @@ test('a QR payload reads back whole, and other text is no ticket', () => {
 test('a short code forgives look-alikes and separators', () => {
   expect(parseShortCode(' k7ol–9xi2 ')).toBe('K7019X12');
   expect(parseShortCode('K701-9X1')).toBeNull();
+});
+
+test.each([
+  ['2027-03-12T18:59', false],
+  ['2027-03-12T19:00', true],
+  ['2027-03-13T01:59', true],
+  ['2027-03-13T02:00', false],
+  ['2027-03-14T00:30', true],
+  ['2027-03-14T19:30', false],
+])('open on Fridays and Saturdays from 19:00 to 02:00; at %s: %s', (localTime, isOpen) => {
+  const hours = [5, 6].map((day) => ({ day, open: '19:00', close: '02:00' }));
+  expect(isOpenAt(hours, new Date(`${localTime}:00-03:00`), '-03:00')).toBe(isOpen);
 });

@@ -1,4 +1,5 @@
 import { tzOffset } from '@date-fns/tz';
+import type { Language } from '@wine/contract';
 import { LRUCache } from 'lru-cache';
 
 export interface Clock {
@@ -6,6 +7,8 @@ export interface Clock {
   /** In the installation's offset, `2027-03-12T21:30:00-03:00`. */
   format(instant: Date): string;
   format(instant: Date | null): string | null;
+  /** In words, for mail and pushes: `viernes, 12 de marzo de 2027, 21:30`. */
+  describe(instant: Date, language: Language): string;
   /** The installation's calendar day. */
   today(): string;
 }
@@ -29,7 +32,18 @@ export function createClock(timeZone: string, now: () => Date = () => new Date()
     return `${wallClock}${minutes < 0 ? '-' : '+'}${offset}`;
   }
 
-  return { now, format, today: () => format(now()).slice(0, 10) };
+  const options = { dateStyle: 'full', timeStyle: 'short', hourCycle: 'h23', timeZone } as const;
+  const wordings = {
+    es: new Intl.DateTimeFormat('es-AR', options),
+    en: new Intl.DateTimeFormat('en-GB', options),
+  };
+
+  return {
+    now,
+    format,
+    describe: (instant, language) => wordings[language].format(instant),
+    today: () => format(now()).slice(0, 10),
+  };
 }
 
 /** Whole seconds, as replies give them, so that an instant sent back unchanged compares equal. */

@@ -32,6 +32,8 @@ export interface Config extends BaseConfig {
     clientSecret: string;
     webhookSecret: string;
   };
+  /** Null records pushes in a table. */
+  push: { url: string; accessToken?: string } | null;
   simulatedPayments: boolean;
 }
 
@@ -116,6 +118,8 @@ const ServeSettings = v.object(
     TRUSTED_PROXIES: v.optional(Text, ''),
     SMTP_URL: urlWith(/^smtps?:/, 'smtps://user:password@host'),
     MAIL_FROM: v.pipe(Text, v.includes('@', 'must hold an e-mail address')),
+    EXPO_PUSH_URL: v.optional(SafeUrl, 'https://exp.host'),
+    EXPO_ACCESS_TOKEN: v.optional(Text),
     MP_CLIENT_ID: Text,
     MP_CLIENT_SECRET: Text,
     MP_WEBHOOK_SECRET: Text,
@@ -174,6 +178,7 @@ export function readServeConfig(environment: Environment = process.env): Config 
       clientSecret: settings.MP_CLIENT_SECRET,
       webhookSecret: settings.MP_WEBHOOK_SECRET,
     },
+    push: { url: settings.EXPO_PUSH_URL, accessToken: settings.EXPO_ACCESS_TOKEN },
     simulatedPayments: false,
   };
 }

@@ -5,6 +5,7 @@ import type { Db } from './db';
 import type { Files } from './files';
 import type { Jobs } from './jobs';
 import type { Mailer } from './mailer';
+import type { Notifier } from './notifier';
 import type { Secrets } from './secrets';
 
 /** Everything outside a feature's own code. */
@@ -15,7 +16,10 @@ export interface Context {
   jobs: Jobs;
   secrets: Secrets;
   mailer: Mailer;
+  notifier: Notifier;
   files: Files;
+  /** The built web app, if it is served. */
+  webDir: string | undefined;
   log: Logger;
 }
 

@@ -4,6 +4,8 @@ import type { Trx } from './db';
 
 export interface Queue<Payload extends object> {
   name: string;
+  retries?: number;
+  delaySeconds?: number;
   /** Never set: it only carries the payload's type. */
   payload?: Payload;
 }
@@ -21,7 +23,7 @@ export interface Jobs {
   stop(): Promise<void>;
 }
 
-/** Twelve tries over about six hours, which rides out a mail server's outage. */
+/** By default, twelve tries over about six hours, which rides out a mail server's outage. */
 const RETRIES = { retryLimit: 12, retryDelay: 5, retryBackoff: true };
 
 export async function startJobs(connection: ConstructorOptions, log: Logger): Promise<Jobs> {
@@ -33,13 +35,14 @@ export async function startJobs(connection: ConstructorOptions, log: Logger): Pr
       if (payloads.length === 0) return;
       await boss.insert(
         queue.name,
-        payloads.map((data) => ({ data })),
+        payloads.map((data) => ({ data, startAfter: queue.delaySeconds })),
         { db: fromKysely(trx) },
       );
     },
     async work<Payload extends object>(queue: Queue<Payload>, run: (payload: Payload) => Promise<void>) {
       await boss.createQueue(queue.name, {
         ...RETRIES,
+        retryLimit: queue.retries ?? RETRIES.retryLimit,
         notify: true,
         expireInSeconds: 120,
         deleteAfterSeconds: 3600,

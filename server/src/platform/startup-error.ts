@@ -1,2 +1,2 @@
-/** A reason not to start that the operator can act on. Its message is all they need to see. */
+/** A reason why a command cannot run that the operator can act on. Its message is all they need to see. */
 export class StartupError extends Error {}

@@ -6,6 +6,7 @@ import type {
   Language,
   OrderItem,
   OrderStatus,
+  PushData,
   ScanResult,
   Shift,
   TicketStatus,
@@ -52,7 +53,40 @@ export interface Tables {
   };
   sessions: { id: string; userId: string; salt: string; generation: number; rotatedAt: Date };
   attempts: { key: string; count: number; resetsAt: Date };
-  places: City & { id: Generated<number>; searchText: string; prominence: number };
+  places: City & {
+    id: Generated<number>;
+    kind: 'city' | 'zone' | 'street';
+    city: string;
+    nameKey: string;
+    searchText: string;
+    prominence: number;
+    approximate: boolean;
+    /** Georef's id and name of an imported street. */
+    streetKey: string | null;
+  };
+  blocks: {
+    streetId: number;
+    sides: Json<[number, number][]>;
+    low: number;
+    high: number;
+    path: Json<[number, number][]>;
+    zone: string;
+    lat: number;
+    lng: number;
+  };
+  flags: { name: string; enabled: boolean };
+  favourites: { userId: string; venueId: string; notify: boolean; createdAt: Date };
+  notifications: PushData & {
+    id: string;
+    userId: string;
+    title: string;
+    body: string;
+    createdAt: Date;
+    isRead: Generated<boolean>;
+  };
+  devices: { token: string; sessionId: string };
+  pushReceipts: { id: string; token: string; sentAt: Date };
+  localPushes: { id: string; message: Json<object> };
   photos: { id: string; ownerId: string; createdAt: Date };
   sellerAccounts: {
     id: string;
@@ -84,6 +118,9 @@ export interface Tables {
     id: string;
     organizerId: string;
     venueId: string | null;
+    /** Copied from the venue, as its location is, so that search needs no join. */
+    venueName: string | null;
+    venueType: VenueType | null;
     title: string;
     type: EventType;
     description: string;

@@ -1,1 +1,1 @@
-export { ExploreScreen as default } from '@/features/events/explore-screen';
+export { ExploreScreen as default } from '@/features/explore/explore-screen';

@@ -4,6 +4,8 @@ import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { api, queries } from '@/platform/api/client';
 import { mayPass } from '@/platform/api/errors';
+import { queryClient } from '@/platform/api/query-cache';
+import { askForPushes } from '../inbox/push-registration';
 import { refreshTickets } from '../tickets/ticket-store';
 import { emptyCart } from './cart';
 
@@ -25,6 +27,9 @@ export function useOrder(id: string, paymentId: string | undefined): UseQueryRes
     if (!paidEventId) return;
     emptyCart(paidEventId);
     refreshTickets();
+    void queryClient.invalidateQueries({ queryKey: queries.agenda.key() });
+    // For the reminder on the day before.
+    askForPushes().catch(() => {});
   }, [paidEventId]);
   return query;
 }

@@ -2,15 +2,13 @@ import { limits, type Shift } from '@wine/contract';
 import type { ReactNode } from 'react';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { weekdayName } from '@/platform/dates';
+import { MONDAY_FIRST, weekdayName } from '@/platform/dates';
 import { IconButton } from '@/ui/button';
 import { useField } from '@/ui/form';
 import { FieldError } from '@/ui/input';
 import { Column, Divider, Row, Section } from '@/ui/layout';
 import { PickerInput } from '@/ui/picker-input';
 import { Text } from '@/ui/text';
-
-const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
 function ShiftRow({ index, day, onRemove }: { index: number; day: string; onRemove(): void }): ReactNode {
   const { t } = useTranslation();

@@ -10,12 +10,13 @@ import { Button } from '@/ui/button';
 import { PendingScreen } from '@/ui/failure';
 import { Card, Column, Divider, Row, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
-import { Legends } from '@/ui/notices';
-import { Screen } from '@/ui/screen';
+import { Badge } from '@/ui/notices';
+import { LastUpdated } from '@/ui/paged-rows';
 import { Heading, Text } from '@/ui/text';
-import { useWide } from '@/ui/theme';
+import { AgendaButtons } from '../agenda/agenda-buttons';
+import { DetailLayout } from './detail-layout';
 import { addressLabel, priceRangeLabel } from './event-words';
-import { Gallery } from './gallery';
+import { DirectionsButton, ShareButton } from './listing-actions';
 import { TicketTypeLine } from './ticket-type-line';
 
 function Facts({ event }: { event: EventDetail }): ReactNode {
@@ -41,9 +42,16 @@ function Facts({ event }: { event: EventDetail }): ReactNode {
             icon="map-pin"
             title={event.venue?.name ?? address}
             detail={event.venue ? address : undefined}
+            onPress={event.venue ? () => router.push(`/venues/${event.venue?.id}`) : undefined}
           />
         )}
       </Column>
+      {event.status === 'finished' && <Badge label={t('events.over')} />}
+      <Row wrap gap={8}>
+        <AgendaButtons id={event.id} />
+        <DirectionsButton position={event.location.position} />
+        <ShareButton title={event.title} path={`/events/${event.id}`} />
+      </Row>
     </Column>
   );
 }
@@ -69,7 +77,6 @@ function TicketTypes({ id }: { id: string }): ReactNode {
 export function EventScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const isWide = useWide();
   const query = useQuery(queries.discovery.event.queryOptions({ input: { id } }));
   const event = query.data;
   if (!event || failureOf(query.error).code === 'NOT_FOUND') {
@@ -89,30 +96,19 @@ export function EventScreen(): ReactNode {
       <Button label={t('events.buy')} onPress={() => router.push(`/events/${id}/tickets`)} />
     </Row>
   );
-  if (!isWide) {
-    return (
-      <Screen back="/" width="page" hero={<Gallery photos={event.photos} />} footer={purchase}>
-        <Facts event={event} />
-        {about}
-        <TicketTypes id={id} />
-        <Legends />
-      </Screen>
-    );
-  }
+  const facts = (
+    <>
+      <LastUpdated query={query} />
+      <Facts event={event} />
+    </>
+  );
   return (
-    <Screen back="/" width="page">
-      <Row top gap={48}>
-        <Column gap={20} style={{ flex: 4 }}>
-          <Gallery photos={event.photos} />
-          {about}
-        </Column>
-        <Column gap={20} style={{ flex: 3 }}>
-          <Facts event={event} />
-          <TicketTypes id={id} />
-          {purchase}
-          <Legends />
-        </Column>
-      </Row>
-    </Screen>
+    <DetailLayout
+      photos={event.photos}
+      facts={facts}
+      about={about}
+      offer={<TicketTypes id={id} />}
+      action={event.status === 'published' && purchase}
+    />
   );
 }

@@ -1,15 +1,15 @@
-import { type InfiniteData, type UseInfiniteQueryResult, useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { type EventSales, formatPesos, type Venue } from '@wine/contract';
 import { router, useIsFocused } from 'expo-router';
-import { Fragment, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { paged, queries } from '@/platform/api/client';
 import { formatShort } from '@/platform/dates';
 import { Button } from '@/ui/button';
-import { Chips } from '@/ui/chips';
-import { Pending } from '@/ui/failure';
-import { Column, Divider, Row, Section } from '@/ui/layout';
+import { type When, WhenChips } from '@/ui/chips';
+import { Column, Row, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
+import { PagedRows } from '@/ui/paged-rows';
 import { Photo } from '@/ui/photo';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -32,7 +32,7 @@ function EventRow({ item: event }: { item: EventSales }): ReactNode {
       detail={startsAt ? formatShort(startsAt) : t('organizer.undated')}
       onPress={() => router.push(`/organizer/events/${id}`)}
     >
-      {status === 'published' ? (
+      {status !== 'draft' ? (
         <Row wrap gap={8} style={{ rowGap: 0 }}>
           <Text kind="label" color="accent">
             {formatPesos(grossCents)}
@@ -63,42 +63,11 @@ function VenueRow({ item: venue }: { item: Venue }): ReactNode {
   );
 }
 
-interface RowsProps<Item> {
-  query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
-  ItemRow(props: { item: Item }): ReactNode;
-  whenEmpty: string;
-}
-
-function Rows<Item extends { id: string }>({ query, ItemRow, whenEmpty }: RowsProps<Item>): ReactNode {
-  const { t } = useTranslation();
-  const items = query.data?.pages.flatMap((page) => page.items);
-  if (!items) return <Pending query={query} heights={[72, 73]} />;
-  if (items.length === 0) return <Text color="muted">{whenEmpty}</Text>;
-  return (
-    <Column gap={4}>
-      {items.map((item, index) => (
-        <Fragment key={item.id}>
-          {index > 0 && <Divider />}
-          <ItemRow item={item} />
-        </Fragment>
-      ))}
-      {query.hasNextPage && (
-        <Button
-          look="plain"
-          label={t('common.more')}
-          busy={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
-    </Column>
-  );
-}
-
 export function HubScreen(): ReactNode {
   const { t } = useTranslation();
   const isWide = useWide();
   const subscribed = useIsFocused();
-  const [when, setWhen] = useState<'upcoming' | 'past'>('upcoming');
+  const [when, setWhen] = useState<When>('upcoming');
   const events = useInfiniteQuery(
     queries.sales.events.infiniteOptions({
       ...paged,
@@ -126,13 +95,8 @@ export function HubScreen(): ReactNode {
         />
       }
     >
-      <Chips
-        label={t('organizer.events')}
-        value={when}
-        onChange={setWhen}
-        options={(['upcoming', 'past'] as const).map((value) => ({ value, label: t(`common.${value}`) }))}
-      />
-      <Rows query={events} ItemRow={EventRow} whenEmpty={t('organizer.noEvents')} />
+      <WhenChips value={when} onChange={setWhen} />
+      <PagedRows query={events} ItemRow={EventRow} whenEmpty={t('organizer.noEvents')} />
     </Section>
   );
   const venuesSection = (
@@ -148,7 +112,7 @@ export function HubScreen(): ReactNode {
         />
       }
     >
-      <Rows query={venues} ItemRow={VenueRow} whenEmpty={t('organizer.noVenues')} />
+      <PagedRows query={venues} ItemRow={VenueRow} whenEmpty={t('organizer.noVenues')} />
     </Section>
   );
   return (

@@ -60,6 +60,7 @@ function Sales({ id }: { id: string }): ReactNode {
 function EventPage({ event }: { event: OwnEvent }): ReactNode {
   const { t } = useTranslation();
   const { id, title, startsAt } = event;
+  const isEditable = event.status === 'draft' || event.status === 'published';
   const isDraft = event.status === 'draft';
   const publish = useMutation({ mutationFn: () => api.events.publish({ id }), onSuccess: rememberEvent });
   const remove = async (): Promise<void> => {
@@ -94,7 +95,7 @@ function EventPage({ event }: { event: OwnEvent }): ReactNode {
     />
   );
   return (
-    <Screen back="/organizer" actions={edit} footer={footer}>
+    <Screen back="/organizer" actions={isEditable && edit} footer={footer}>
       <Photo id={event.photos[0]} size="medium" style={{ aspectRatio: 2.2 }} />
       <Column gap={6}>
         <Text kind="overline" color="accent">
@@ -122,7 +123,7 @@ function EventPage({ event }: { event: OwnEvent }): ReactNode {
       {!isDraft && <Sales id={id} />}
       <PaymentAccountCard onlyIfMissing />
       <EventOffer event={event} />
-      {!event.hasOrders && (
+      {isEditable && !event.hasOrders && (
         <Removal
           name={title}
           onDelete={remove}

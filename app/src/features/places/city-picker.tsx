@@ -46,7 +46,7 @@ export function CitySheet({ onChoose, onClose }: { onChoose(city: City): void; o
         {cities.data?.items.length === 0 && <Text color="muted">{t('common.noCity')}</Text>}
       </ScrollView>
       <Text kind="small" color="muted">
-        {t('common.cityCredit')}
+        {t('common.placeCredit')}
       </Text>
     </Sheet>
   );

@@ -17,7 +17,7 @@ import { type Color, fonts, useColors } from '@/ui/theme';
 import { AgeGate } from '../accounts/age-gate';
 import { useLanguageSync } from '../profile/save-profile';
 import { useTicketSync } from '../tickets/ticket-store';
-import { Screens } from './screens';
+import { RootScreens } from './screens';
 
 function Strip({ text, ground, ink }: { text: string; ground: Color; ink: Color }): ReactNode {
   return (
@@ -49,7 +49,7 @@ function Frame(): ReactNode {
         {simulatedPayments && <Strip text={t('common.simulated')} ground="sunken" ink="muted" />}
         {!isOnline && <Strip text={t('common.offline')} ground="warningSoft" ink="warning" />}
         <AgeGate>
-          <Screens />
+          <RootScreens />
         </AgeGate>
         <ConfirmHost />
       </View>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useAccount } from '@/platform/account';
 import { Screen } from '@/ui/screen';
 import { SignInInvitation } from '../accounts/sign-in-prompts';
+import { usePushes } from '../inbox/push-registration';
 
 export function Screens(): ReactNode {
   return <Stack screenOptions={{ headerShown: false }} />;
@@ -27,4 +28,10 @@ export function SignedInScreens(): ReactNode {
       )}
     </>
   );
+}
+
+/** A tapped push can navigate only once the screens are there. */
+export function RootScreens(): ReactNode {
+  usePushes();
+  return <Screens />;
 }

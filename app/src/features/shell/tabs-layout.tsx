@@ -14,7 +14,9 @@ import { awaitedCode, browsing } from '../accounts/entry-state';
 
 const tabs = [
   { path: '/', icon: 'compass', label: 'common.explore' },
+  { path: '/agenda', icon: 'calendar', label: 'following.agenda' },
   { path: '/tickets', icon: 'ticket', label: 'common.myTickets' },
+  { path: '/favourites', icon: 'heart', label: 'following.favourites' },
   { path: '/profile', icon: 'user', label: 'common.profile' },
 ] as const;
 
@@ -51,7 +53,7 @@ function TabBar(): ReactNode {
                 kind={isWide ? 'strong' : 'label'}
                 color={color}
                 maxFontSizeMultiplier={1.3}
-                style={!isWide && { fontSize: 12, lineHeight: 16 }}
+                style={!isWide && { fontSize: 11, lineHeight: 16 }}
               >
                 {t(label)}
               </Text>
@@ -74,7 +76,9 @@ export function TabsLayout(): ReactNode {
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
     >
       <Tabs.Screen name="index" />
+      <Tabs.Screen name="agenda" />
       <Tabs.Screen name="tickets" />
+      <Tabs.Screen name="favourites" />
       <Tabs.Screen name="profile" />
     </Tabs>
   );
@@ -84,7 +88,7 @@ const useStyles = themed((colors) => ({
   ground: { borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.surface },
   bar: { flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 8 },
-  pill: { paddingHorizontal: 18, paddingVertical: 4, borderRadius: radius.round },
+  pill: { paddingHorizontal: 16, paddingVertical: 4, borderRadius: radius.round },
   current: { backgroundColor: colors.accentSoft },
   rail: {
     width: 232,

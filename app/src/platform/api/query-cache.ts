@@ -1,6 +1,7 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { type Query, QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { account } from '../account';
 import { storage } from '../storage';
 import { mayPass } from './errors';
 
@@ -16,20 +17,35 @@ export const queryClient = new QueryClient({
   },
 });
 
-const persister = createAsyncStoragePersister({ storage, key: 'queries' });
+const STORED_AREAS = ['service', 'discovery', 'agenda', 'favourites'];
+/** Every pan of the map is a query, so only the latest are stored. */
+const MOST_STORED = 80;
 
-function areaOf({ queryKey: [path] }: Query): unknown {
-  return Array.isArray(path) ? path[0] : path;
+const persister = createAsyncStoragePersister({
+  storage,
+  key: 'queries',
+  serialize({ clientState, ...client }) {
+    const latest = [...clientState.queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+    const queries = latest.filter((query, index) => index < MOST_STORED || areaOf(query) === 'service');
+    return JSON.stringify({ ...client, clientState: { ...clientState, queries } });
+  },
+});
+
+function areaOf({ queryKey: [path] }: Pick<Query, 'queryKey'>): string {
+  return String(Array.isArray(path) ? path[0] : path);
 }
 
-/** Only what anyone may see is written to disk, and it stays there when a refetch fails. */
+/** What is stored stays when a refetch fails, and is dropped if it was written for another user. */
 export async function restoreQueryCache(): Promise<void> {
   const shouldDehydrateQuery = (query: Query): boolean =>
-    query.state.data !== undefined && (areaOf(query) === 'discovery' || areaOf(query) === 'service');
+    query.state.data !== undefined && STORED_AREAS.includes(areaOf(query));
   const [, restored] = persistQueryClient({
     queryClient,
     persister,
     maxAge: Infinity,
+    get buster() {
+      return account.get()?.user.id ?? '';
+    },
     dehydrateOptions: { shouldDehydrateQuery },
   });
   await restored.catch(console.warn);

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ServiceConfig } from '@wine/contract';
+import { defaultFlags, type Flags, type ServiceConfig } from '@wine/contract';
 import { queries } from './client';
 
 const bundled: ServiceConfig = {
@@ -12,4 +12,9 @@ const bundled: ServiceConfig = {
 
 export function useServiceConfig(): ServiceConfig {
   return useQuery(queries.service.config.queryOptions({ staleTime: 60_000 })).data ?? bundled;
+}
+
+/** The server's, or those last cached, or else the bundled ones. */
+export function useFlags(): Flags {
+  return { ...defaultFlags, ...useQuery(queries.service.flags.queryOptions({ staleTime: 60_000 })).data };
 }

@@ -24,13 +24,19 @@ async function forgetPreviousUser(): Promise<void> {
   host.announceUserChange();
 }
 
-async function adopt({ user, accessToken, expiresInSeconds, refreshToken }: Session): Promise<string> {
+async function adopt({
+  user,
+  sessionId,
+  accessToken,
+  expiresInSeconds,
+  refreshToken,
+}: Session): Promise<string> {
   const startedIn = epoch;
   await refreshTokenStore.write(refreshToken);
   if (startedIn !== epoch) throw new ORPCError('NOT_SIGNED_IN');
   access = { token: accessToken, renewAt: Date.now() + (expiresInSeconds - RENEW_EARLY_SECONDS) * 1000 };
   const isSameUser = account.get()?.user.id === user.id;
-  await Promise.all([account.set({ user, expired: false }), isSameUser || forgetPreviousUser()]);
+  await Promise.all([account.set({ user, sessionId, expired: false }), isSameUser || forgetPreviousUser()]);
   return accessToken;
 }
 

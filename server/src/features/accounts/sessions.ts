@@ -24,6 +24,7 @@ function refreshToken(ctx: Context, { id, salt }: Row<'sessions'>, generation: n
 function issue(ctx: Context, user: Row<'users'>, session: Row<'sessions'>): IssuedSession {
   return {
     user,
+    sessionId: session.id,
     accessToken: signAccessToken(ctx, user.id),
     expiresInSeconds: ACCESS_TOKEN_SECONDS,
     refreshToken: refreshToken(ctx, session, session.generation),

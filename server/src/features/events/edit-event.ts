@@ -1,12 +1,33 @@
-import { type EventInput, eventPublishingProblems, type OwnEvent, type Venue } from '@wine/contract';
+import {
+  type EventInput,
+  eventPublishingProblems,
+  type Location,
+  type OwnEvent,
+  type Venue,
+} from '@wine/contract';
 import { parseInstant } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import type { Trx } from '../../platform/db';
 import { refusal, refuseProblems } from '../../platform/errors';
+import type { Queue } from '../../platform/jobs';
+import type { LocationColumns, Row } from '../../platform/tables';
 import { requireOwnPhotos } from '../photos/store-photo';
 import { lockOwnVenue, toVenue } from '../venues/edit-venue';
 import { toLocationColumns } from '../venues/location';
 import { changeOwnEvent, lockOwnEvent, readOwnEvent, requireSellerFor } from './own-event';
+
+export const eventPublishedQueue: Queue<{ eventId: string }> = { name: 'event-published' };
+
+function placeColumns(
+  venue: Venue | undefined,
+  own: Location,
+): LocationColumns & Pick<Row<'events'>, 'venueName' | 'venueType'> {
+  return {
+    ...toLocationColumns(venue?.location ?? own),
+    venueName: venue?.name ?? null,
+    venueType: venue?.type ?? null,
+  };
+}
 
 /** Only its owner holds events at a venue. */
 async function lockVenueFor(
@@ -51,7 +72,7 @@ export function saveEvent(
     const venue = await lockVenueFor(trx, organizerId, input.venueId);
     const columns = {
       ...plain,
-      ...toLocationColumns(venue?.location ?? location),
+      ...placeColumns(venue, location),
       photos: JSON.stringify(photos),
       startsAt: parseInstant(startsAt),
       endsAt: parseInstant(endsAt),
@@ -71,7 +92,13 @@ export function saveEvent(
       capacity !== null && capacity < before.sold + before.held ? { capacity: 'below_taken' } : {},
     );
     if (before.status === 'published') requirePublishable(ctx, input, venue, before);
-    await trx.updateTable('events').set(columns).where('id', '=', id).execute();
+    await trx
+      .updateTable('events')
+      .set({ ...columns, status: before.status })
+      .where('id', '=', id)
+      .execute();
+    if (before.status === 'published' && input.venueId !== before.venueId)
+      await ctx.jobs.enqueue(trx, eventPublishedQueue, { eventId: id });
     await trx.updateTable('eventStock').set({ capacity }).where('eventId', '=', id).execute();
     return readOwnEvent(ctx, trx, organizerId, id);
   });
@@ -90,12 +117,13 @@ export function publishEvent(ctx: Context, organizerId: string, id: string): Pro
     await trx
       .updateTable('events')
       .set((eb) => ({
-        ...toLocationColumns((venue ?? event).location),
+        ...placeColumns(venue, event.location),
         status: 'published',
         publishedAt: eb.fn.coalesce('publishedAt', eb.val(ctx.clock.now())),
       }))
       .where('id', '=', id)
       .execute();
+    await ctx.jobs.enqueue(trx, eventPublishedQueue, { eventId: id });
     return readOwnEvent(ctx, trx, organizerId, id);
   });
 }
@@ -126,7 +154,7 @@ export function followVenue(ctx: Context, venueId: string): Promise<void> {
     if (!venue) return;
     await trx
       .updateTable('events')
-      .set(toLocationColumns(toVenue(venue).location))
+      .set(placeColumns(toVenue(venue), toVenue(venue).location))
       .where('venueId', '=', venueId)
       .where((eb) =>
         eb('status', '=', 'draft').or(eb('status', '=', 'published').and('endsAt', '>', ctx.clock.now())),

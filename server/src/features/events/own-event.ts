@@ -15,9 +15,8 @@ export async function readOwnEvent(
   const event = await db
     .selectFrom('events')
     .innerJoin('eventStock', 'eventStock.eventId', 'events.id')
-    .leftJoin('venues', 'venues.id', 'events.venueId')
     .selectAll('events')
-    .select(['capacity', 'sold', 'held', 'venues.name as venueName'])
+    .select(['capacity', 'sold', 'held'])
     .select((eb) =>
       eb
         .exists(eb.selectFrom('orders').select('id').where('eventId', '=', id))

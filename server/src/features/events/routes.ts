@@ -1,6 +1,7 @@
 import { userApi } from '../../platform/api';
+import type { Context } from '../../platform/context';
 import type { Feature } from '../../platform/feature';
-import { venueMovedQueue } from '../venues/edit-venue';
+import { venueChangedQueue } from '../venues/edit-venue';
 import { removeDiscountCode, saveDiscountCode } from './edit-discount-code';
 import { followVenue, publishEvent, removeEvent, saveEvent, unpublishEvent } from './edit-event';
 import { removeTicketType, saveTicketType } from './edit-ticket-type';
@@ -37,6 +38,16 @@ export const eventRoutes = {
   ),
 };
 
+async function finishEvents({ db, clock }: Context): Promise<void> {
+  await db
+    .updateTable('events')
+    .set({ status: 'finished' })
+    .where('status', '=', 'published')
+    .where('endsAt', '<=', clock.now())
+    .execute();
+}
+
 export const eventsFeature: Feature = {
-  start: (ctx) => ctx.jobs.work(venueMovedQueue, ({ venueId }) => followVenue(ctx, venueId)),
+  start: (ctx) => ctx.jobs.work(venueChangedQueue, ({ venueId }) => followVenue(ctx, venueId)),
+  sweeps: [{ everySeconds: 60, run: finishEvents }],
 };

@@ -1,15 +1,18 @@
 import multipart from '@fastify/multipart';
-import { Id, limits, PHOTO_UPLOAD_PATH, type PhotoSize, photoSizes } from '@wine/contract';
+import { Id, limits, PHOTO_UPLOAD_PATH, photoSizes } from '@wine/contract';
 import * as v from 'valibot';
 import { authenticate } from '../../platform/access-tokens';
 import { type AttemptLimit, spendAttempt } from '../../platform/attempts';
 import { notFound, refusal } from '../../platform/errors';
 import type { Feature } from '../../platform/feature';
-import { photoKey, storePhoto } from './store-photo';
+import { PREVIEW, photoKey, storePhoto } from './store-photo';
 
 const uploads: AttemptLimit = { name: 'photo uploads', max: 300, windowSeconds: 3600 };
 
-const PhotoAddress = v.object({ id: Id, size: v.picklist(Object.keys(photoSizes) as PhotoSize[]) });
+const PhotoAddress = v.object({
+  id: Id,
+  file: v.picklist([PREVIEW, ...Object.keys(photoSizes).map((size) => `${size}.webp`)]),
+});
 
 export const photosFeature: Feature = {
   async mount(app, ctx) {
@@ -31,13 +34,13 @@ export const photosFeature: Feature = {
       return { id: await storePhoto(ctx, userId, bytes) };
     });
 
-    app.get(`${PHOTO_UPLOAD_PATH}/:id/:size.webp`, async (request, reply) => {
+    app.get(`${PHOTO_UPLOAD_PATH}/:id/:file`, async (request, reply) => {
       const address = v.safeParse(PhotoAddress, request.params);
       const bytes =
-        address.success && (await ctx.files.get(photoKey(address.output.id, address.output.size)));
-      if (!bytes) throw notFound();
+        address.success && (await ctx.files.get(photoKey(address.output.id, address.output.file)));
+      if (!address.success || !bytes) throw notFound();
       return reply
-        .type('image/webp')
+        .type(address.output.file === PREVIEW ? 'image/jpeg' : 'image/webp')
         .header('cache-control', 'public, max-age=31536000, immutable')
         .send(bytes);
     });

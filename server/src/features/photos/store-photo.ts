@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { limits, type PhotoSize, photoSizes } from '@wine/contract';
+import { limits, PHOTO_UPLOAD_PATH, photoSizes } from '@wine/contract';
 import sharp, { type ResizeOptions } from 'sharp';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/db';
@@ -8,8 +8,15 @@ import { refusal, refuseProblems } from '../../platform/errors';
 /** Not SVG: drawing one can take any amount of time. */
 const FORMATS = ['jpeg', 'png', 'webp', 'heif', 'gif', 'tiff'];
 
-export function photoKey(id: string, size: PhotoSize): string {
-  return `photos/${id.slice(0, 2)}/${id}-${size}.webp`;
+/** What a shared link shows. It is a JPEG, the one format that every chat app reads. */
+export const PREVIEW = 'preview.jpg';
+
+export function previewPath(id: string): string {
+  return `${PHOTO_UPLOAD_PATH}/${id}/${PREVIEW}`;
+}
+
+export function photoKey(id: string, file: string): string {
+  return `photos/${id.slice(0, 2)}/${id}-${file}`;
 }
 
 function notAnImage(): never {
@@ -36,15 +43,19 @@ export async function storePhoto(ctx: Context, ownerId: string, bytes: Buffer): 
     .toBuffer({ resolveWithObject: true })
     .catch(notAnImage);
   const id = randomUUID();
+  const upright = sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
+  const versions = [
+    ...Object.entries(photoSizes).map(
+      ([size, side]) =>
+        [`${size}.webp`, upright.clone().resize(within(side)).webp({ quality: 80, effort: 2 })] as const,
+    ),
+    [
+      PREVIEW,
+      upright.clone().resize(1200, 630).flatten({ background: '#fff' }).jpeg({ quality: 72 }),
+    ] as const,
+  ];
   await Promise.all(
-    Object.entries(photoSizes).map(async ([size, side]) => {
-      const raw = { width: info.width, height: info.height, channels: info.channels };
-      const resized = await sharp(data, { raw })
-        .resize(within(side))
-        .webp({ quality: 80, effort: 2 })
-        .toBuffer();
-      await ctx.files.put(photoKey(id, size as PhotoSize), resized);
-    }),
+    versions.map(async ([file, version]) => ctx.files.put(photoKey(id, file), await version.toBuffer())),
   );
   await ctx.db.insertInto('photos').values({ id, ownerId, createdAt: ctx.clock.now() }).execute();
   return id;

@@ -12,7 +12,6 @@ export const ticketRoutes = {
       .innerJoin('users', 'users.id', 'tickets.holderId')
       .innerJoin('ticketTypes', 'ticketTypes.id', 'tickets.ticketTypeId')
       .innerJoin('events', 'events.id', 'tickets.eventId')
-      .leftJoin('venues', 'venues.id', 'events.venueId')
       .select([
         'tickets.id',
         'orderId',
@@ -22,11 +21,7 @@ export const ticketRoutes = {
         'qrPayload',
         'shortCode',
       ])
-      .select([
-        'users.displayName as holderName',
-        'ticketTypes.name as ticketTypeName',
-        'venues.name as venueName',
-      ])
+      .select(['users.displayName as holderName', 'ticketTypes.name as ticketTypeName', 'venueName'])
       .select(summaryColumns)
       .where('holderId', '=', userId);
     const { rows, nextCursor } = await fetchPage(query, {

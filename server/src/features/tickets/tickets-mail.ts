@@ -10,14 +10,12 @@ export const ticketsMailQueue: Queue<{ orderId: string }> = { name: 'tickets-mai
 
 const wording = {
   es: {
-    locale: 'es-AR',
     subject: (title: string) => `Tus entradas para ${title}`,
     show: 'Mostrá el QR en la puerta. Cada uno sirve una sola vez: no lo publiques.',
     paid: (total: string) => `Pagaste ${total}.`,
     open: 'Ver mis entradas',
   },
   en: {
-    locale: 'en-GB',
     subject: (title: string) => `Your tickets for ${title}`,
     show: 'Show the QR at the door. Each works once, so keep it to yourself.',
     paid: (total: string) => `You paid ${total}.`,
@@ -26,7 +24,8 @@ const wording = {
 };
 
 function drawQr(payload: string): Promise<Buffer> {
-  const { data, size } = encode(payload, { ecc: 'M', border: 4 });
+  // Choosing the best of the eight masks takes most of the time, and a random payload needs none in particular.
+  const { data, size } = encode(payload, { ecc: 'M', border: 4, maskPattern: 2 });
   const pixels = Uint8Array.from(data.flat(), (isDark) => (isDark ? 0 : 255));
   return sharp(pixels, { raw: { width: size, height: size, channels: 1 } })
     .resize(size * 8, size * 8, { kernel: 'nearest' })
@@ -39,9 +38,8 @@ export async function sendTicketsMail(ctx: Context, orderId: string): Promise<vo
     .selectFrom('orders')
     .innerJoin('users', 'users.id', 'orders.userId')
     .innerJoin('events', 'events.id', 'orders.eventId')
-    .leftJoin('venues', 'venues.id', 'events.venueId')
     .select(summaryColumns)
-    .select(['email', 'language', 'displayName', 'totalCents', 'venues.name as venueName'])
+    .select(['email', 'language', 'displayName', 'totalCents', 'venueName'])
     .where('orders.id', '=', orderId)
     .executeTakeFirstOrThrow();
   const tickets = await ctx.db
@@ -54,12 +52,7 @@ export async function sendTicketsMail(ctx: Context, orderId: string): Promise<vo
 
   const { language, title } = order;
   const words = wording[language];
-  const when = order.startsAt.toLocaleString(words.locale, {
-    dateStyle: 'full',
-    timeStyle: 'short',
-    hourCycle: 'h23',
-    timeZone: ctx.config.timeZone,
-  });
+  const when = ctx.clock.describe(order.startsAt, language);
   const where = [order.venueName, order.address, order.zone, order.city].filter(Boolean).join(', ');
   const ticketBlocks = tickets.map(
     async ({ qrPayload, shortCode, name }): Promise<MailBlock[]> => [

@@ -8,7 +8,7 @@ import type { Row } from '../../platform/tables';
 import { requireOwnPhotos } from '../photos/store-photo';
 import { toLocation, toLocationColumns } from './location';
 
-export const venueMovedQueue: Queue<{ venueId: string }> = { name: 'venue-moved' };
+export const venueChangedQueue: Queue<{ venueId: string }> = { name: 'venue-changed' };
 
 export function toVenue(row: Row<'venues'>): Venue {
   return { ...row, location: toLocation(row) };
@@ -49,8 +49,8 @@ export function saveVenue(
     await requireOwnPhotos(trx, ownerId, photos);
     if (before.status !== 'draft') refuseProblems('NOT_PUBLISHABLE', venuePublishingProblems(input));
     await trx.updateTable('venues').set(columns).where('id', '=', id).execute();
-    if (!isDeepStrictEqual(before.location, location))
-      await ctx.jobs.enqueue(trx, venueMovedQueue, { venueId: id });
+    if (!isDeepStrictEqual([before.name, before.type, before.location], [input.name, input.type, location]))
+      await ctx.jobs.enqueue(trx, venueChangedQueue, { venueId: id });
     return { ...before, ...input };
   });
 }

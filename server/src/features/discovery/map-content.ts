@@ -1,0 +1,39 @@
+import type { Bounds, MapContent, MapMarker, SearchFilters } from '@wine/contract';
+import { sql } from 'kysely';
+import type { Context } from '../../platform/context';
+import { withinBounds } from '../places/near';
+import { toConditions } from './conditions';
+
+const MOST_CELLS_ACROSS = 12;
+
+/** Cells are a power of two in degrees, fixed to the globe, so that clusters stay put while the map pans. */
+function cellSize({ south, west, north, east }: Bounds): number {
+  return (
+    2 **
+    Math.ceil(Math.log2(Math.max(Math.abs(north - south), Math.abs(east - west), 0.0001) / MOST_CELLS_ACROSS))
+  );
+}
+
+export async function readMapContent(
+  ctx: Context,
+  filters: SearchFilters & { bounds: Bounds },
+): Promise<MapContent> {
+  const conditions = await toConditions(ctx, filters);
+  const cell = cellSize(filters.bounds);
+  const markers = sql<MapMarker>`
+    select avg(lat) as lat, avg(lng) as lng, sum(is_event) as events, count(*) - sum(is_event) as venues,
+      case when count(*) = 1 then min(name collate "C") end as name,
+      json_build_object('south', min(lat), 'west', min(lng), 'north', max(lat), 'east', max(lng)) as bounds
+    from (
+      select lat, lng, title as name, 1 as is_event from events where ${conditions.events}
+      union all select lat, lng, name, 0 from venues where ${conditions.venues}
+    ) as listing
+    group by floor(lat / ${cell}), floor(lng / ${cell})`;
+  // One name for each block of four cells: zones when close up, else cities.
+  const labels = sql<MapContent['labels'][number]>`
+    select distinct on (floor(lat / ${sql.lit(cell * 2)}), floor(lng / ${sql.lit(cell * 2)})) name, lat, lng from places
+    where kind <> 'street' and ${withinBounds(filters.bounds)} and ${cell < 0.1 ? sql`true` : sql`kind = 'city'`} and prominence >= ${Number(cell > 1)}
+    order by floor(lat / ${sql.lit(cell * 2)}), floor(lng / ${sql.lit(cell * 2)}), kind desc, prominence desc, id`;
+  const [found, named] = await Promise.all([markers.execute(ctx.db), labels.execute(ctx.db)]);
+  return { markers: found.rows, labels: named.rows };
+}
