@@ -22,6 +22,7 @@ jest.mock('expo-secure-store', () => ({
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure() {},
+  fetch: async () => ({ isConnected: mockDevice.isOnline }),
   addEventListener(listener) {
     mockDevice.networkListeners.push(listener);
     listener({ isConnected: mockDevice.isOnline });

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 import { button, field } from './ui';
 
 export const searchBox = (page: Page) => page.getByRole('searchbox');
-export const results = (page: Page) => page.getByRole('link');
+/** A tab that is not the current one stays in the page, inert. */
+export const results = (page: Page) => page.getByRole('link').and(page.locator('[role=link]:not([inert] *)'));
 
 export function somewhere(city: string, zone: string, lat: number, lng: number) {
   return { address: 'San Martín 100', city, zone, position: { lat, lng } };

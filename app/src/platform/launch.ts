@@ -11,5 +11,5 @@ export async function launch(): Promise<void> {
   host.start();
   await loadDeviceState();
   await Promise.all([wipeOtherUsers(), restoreQueryCache(), startI18n()]);
-  watchNetwork(() => void sendSignOut());
+  await watchNetwork(() => void sendSignOut());
 }

@@ -1,26 +1,21 @@
-import { type Bounds, limits } from '@wine/contract';
 import { useSetAtom } from 'jotai';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { useAccount } from '@/platform/account';
-import { useFlags, useServiceConfig } from '@/platform/api/service-config';
+import { useFlags } from '@/platform/api/service-config';
 import { locate } from '@/platform/location';
 import { Button, IconButton } from '@/ui/button';
-import { Chip } from '@/ui/chips';
-import { Icon } from '@/ui/icon';
-import { useInputStyles } from '@/ui/input';
 import { Column, Row } from '@/ui/layout';
 import { around } from '@/ui/map';
 import { Statement } from '@/ui/notices';
 import { Text } from '@/ui/text';
-import { floating, GUTTER, radius, themed, useColors, useWide } from '@/ui/theme';
-import { InboxButton } from '../inbox/inbox';
+import { floating, GUTTER, radius, themed, useWide } from '@/ui/theme';
 import { homeCity } from '../places/home-city';
-import { FiltersSheet } from './filters-sheet';
 import { ResultsList } from './results-list';
 import { ResultsMap } from './results-map';
+import { SearchBar } from './search-bar';
 import {
   ARGENTINA,
   CITY_VIEW,
@@ -28,83 +23,10 @@ import {
   type Filters,
   framing,
   hereAtom,
-  shortcutDays,
-  snap,
   toSearch,
 } from './search-state';
 import { useResults } from './use-results';
-
-interface SearchBarProps {
-  text: string;
-  filters: Filters;
-  onText(text: string): void;
-  onFilters(filters: Filters): void;
-}
-
-function SearchBar({ text, filters, onText, onFilters }: SearchBarProps): ReactNode {
-  const { t } = useTranslation();
-  const input = useInputStyles();
-  const [isOpen, setOpen] = useState(false);
-  const days = shortcutDays(Date.now(), useServiceConfig().utcOffset);
-  const number = countFilters(filters);
-  const apply = (chosen: Filters): void => {
-    setOpen(false);
-    onFilters(chosen);
-  };
-  return (
-    <Column gap={10} style={{ paddingVertical: 12 }}>
-      <Row gap={4} style={{ paddingLeft: GUTTER, paddingRight: 12 }}>
-        <View style={[input.box, { flex: 1, gap: 10, paddingRight: 4, borderRadius: radius.round }]}>
-          <Icon name="search" color="muted" />
-          <TextInput
-            role="searchbox"
-            aria-label={t('explore.search')}
-            placeholder={t('explore.search')}
-            placeholderTextColor={useColors().muted}
-            value={text}
-            maxLength={limits.nameLength}
-            autoCorrect={false}
-            enterKeyHint="search"
-            onChangeText={onText}
-            style={input.text}
-          />
-          {text !== '' && (
-            <IconButton icon="x" label={t('editor.clear', { label: text })} onPress={() => onText('')} />
-          )}
-        </View>
-        <InboxButton />
-      </Row>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ gap: 8, paddingHorizontal: GUTTER }}
-      >
-        <Chip
-          role="button"
-          icon="filters"
-          label={number > 0 ? t('explore.filtersOn', { number }) : t('explore.filters')}
-          isChosen={number > 0}
-          onPress={() => setOpen(true)}
-        />
-        {(['today', 'weekend'] as const).map((name) => {
-          const isChosen = filters.from === days[name].from && filters.to === days[name].to;
-          return (
-            <Chip
-              key={name}
-              label={t(`explore.${name}`)}
-              isChosen={isChosen}
-              onPress={() =>
-                onFilters({ ...filters, ...(isChosen ? { from: undefined, to: undefined } : days[name]) })
-              }
-            />
-          );
-        })}
-      </ScrollView>
-      {isOpen && <FiltersSheet initial={filters} onApply={apply} onClose={() => setOpen(false)} />}
-    </Column>
-  );
-}
+import { useViewport } from './use-viewport';
 
 function Explore(): ReactNode {
   const { t } = useTranslation();
@@ -115,8 +37,7 @@ function Explore(): ReactNode {
   const [text, setText] = useState('');
   const [filters, setFilters] = useState<Filters>({});
   const [prefersList, setPrefersList] = useState(false);
-  const [focus, setFocus] = useState(() => around(homeCity(), CITY_VIEW));
-  const [visible, setVisible] = useState(() => snap(focus));
+  const { focus, visible, lastSeen, show, onMove } = useViewport();
   const [isLost, setLost] = useState(false);
 
   // A text or an area is looked for everywhere; otherwise the list shows what the map does.
@@ -124,10 +45,6 @@ function Explore(): ReactNode {
   const followsMap = !search.q && !filters.area;
   const results = useResults(followsMap ? { ...search, bounds: visible } : search);
 
-  const show = (bounds: Bounds): void => {
-    setFocus({ ...bounds });
-    setVisible(snap(bounds));
-  };
   const goNear = async (ask: boolean): Promise<void> => {
     const here = await locate({ ask });
     setHere(here);
@@ -166,13 +83,7 @@ function Explore(): ReactNode {
   const list = <ResultsList results={results} whenEmpty={whenEmpty} />;
   const map = (
     <Column grow>
-      <ResultsMap
-        search={search}
-        focus={focus}
-        visible={visible}
-        onFocus={show}
-        onMove={(bounds) => setVisible(snap(bounds))}
-      />
+      <ResultsMap search={search} focus={focus} visible={visible} onFocus={show} onMove={onMove} />
       <View style={styles.nearMe}>
         <IconButton icon="locate" ground="surface" label={t('explore.nearMe')} onPress={() => goNear(true)} />
       </View>
@@ -180,7 +91,7 @@ function Explore(): ReactNode {
   );
   const toggle = (): void => {
     // The map is drawn anew, and should open where it was left.
-    if (showsList) setFocus(visible);
+    if (showsList) show(lastSeen);
     setPrefersList(!showsList);
   };
 
@@ -220,7 +131,7 @@ export function ExploreScreen(): ReactNode {
   return <Explore key={useAccount()?.user.city.lat} />;
 }
 
-const useStyles = themed(() => ({
+const useStyles = themed((colors) => ({
   side: { width: 420, paddingTop: 12 },
   lost: { paddingHorizontal: GUTTER, paddingBottom: 10, flexShrink: 0 },
   toggle: {
@@ -228,6 +139,7 @@ const useStyles = themed(() => ({
     position: 'absolute',
     bottom: 44,
     alignSelf: 'center',
+    backgroundColor: colors.paper,
     borderRadius: radius.control,
   },
   nearMe: { ...floating, position: 'absolute', right: 12, bottom: 44, borderRadius: radius.round },

@@ -45,7 +45,7 @@ function MarkerCards({ search }: { search: SearchFilters }): ReactNode {
   return (
     <Card style={[floating, { paddingVertical: 0 }]}>
       <FlatList
-        style={{ maxHeight: 270 }}
+        style={{ maxHeight: 190 }}
         contentContainerStyle={{ paddingVertical: 6 }}
         data={[...events.items, ...venues.items]}
         renderItem={({ item }) => <ListingLink item={item} />}

@@ -14,6 +14,19 @@ function cellSize({ south, west, north, east }: Bounds): number {
   );
 }
 
+/** A name takes about a quarter of a phone's width. */
+function withoutOverlaps(labels: MapContent['labels'], { west, east }: Bounds): MapContent['labels'] {
+  const room = (east - west) / 4;
+  const kept: MapContent['labels'] = [];
+  for (const label of labels) {
+    if (
+      kept.every(({ lat, lng }) => Math.abs(lng - label.lng) > room || Math.abs(lat - label.lat) > room / 6)
+    )
+      kept.push(label);
+  }
+  return kept;
+}
+
 export async function readMapContent(
   ctx: Context,
   filters: SearchFilters & { bounds: Bounds },
@@ -35,5 +48,5 @@ export async function readMapContent(
     where kind <> 'street' and ${withinBounds(filters.bounds)} and ${cell < 0.1 ? sql`true` : sql`kind = 'city'`} and prominence >= ${Number(cell > 1)}
     order by floor(lat / ${sql.lit(cell * 2)}), floor(lng / ${sql.lit(cell * 2)}), kind desc, prominence desc, id`;
   const [found, named] = await Promise.all([markers.execute(ctx.db), labels.execute(ctx.db)]);
-  return { markers: found.rows, labels: named.rows };
+  return { markers: found.rows, labels: withoutOverlaps(named.rows, filters.bounds) };
 }

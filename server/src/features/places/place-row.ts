@@ -21,6 +21,9 @@ const MAIN_CITIES = [
   'San Miguel de Tucumán, Tucumán',
 ].map(foldText);
 
+/** The sources put the capital on its river bank, where half of a map would be water. */
+const MIDDLE_OF_CAPITAL = { lat: -34.603, lng: -58.418 };
+
 export type PlaceFacts = Pick<
   Row<'places'>,
   'kind' | 'name' | 'city' | 'province' | 'lat' | 'lng' | 'approximate'
@@ -33,6 +36,7 @@ export function toPlaceRow(facts: PlaceFacts): Omit<Row<'places'>, 'id' | 'stree
   const rank = MAIN_CITIES.indexOf(area);
   return {
     ...facts,
+    ...(facts.kind === 'city' && province === CAPITAL && MIDDLE_OF_CAPITAL),
     nameKey: addressWordsOf(name).join(' '),
     searchText: `${foldText(name)} ${area}${province === CAPITAL ? ' caba capital federal' : ''}`,
     prominence: rank < 0 ? 0 : 100 - rank,
