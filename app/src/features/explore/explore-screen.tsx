@@ -57,7 +57,7 @@ function Explore(): ReactNode {
   const found = followsMap
     ? []
     : [...results.events.items, ...results.venues.items].flatMap(({ location }) => location.position ?? []);
-  const frame = found.length > 0 ? JSON.stringify(framing(found)) : null;
+  const frame = found.length > 0 ? JSON.stringify(framing(found, 0.01)) : null;
   const showFrame = useEffectEvent((bounds: string) => show(JSON.parse(bounds)));
   useEffect(() => void (frame && showFrame(frame)), [frame]);
 

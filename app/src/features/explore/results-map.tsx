@@ -17,8 +17,8 @@ import { ListingLink } from './results-list';
 import { framing } from './search-state';
 import { useResults } from './use-results';
 
-/** About 50 m: no zoom would pull listings this close apart. */
-const ONE_ADDRESS = 0.0005;
+/** About a block: listings this close open together, rather than by zooming in. */
+const ONE_ADDRESS = 0.001;
 
 /** Events are filled and have a glass; venues are outlined and have a shop front. */
 function Pin({ marker: { events, venues }, isChosen }: { marker: MapMarker; isChosen: boolean }): ReactNode {
@@ -94,7 +94,7 @@ export function ResultsMap({ search, focus, visible, onFocus, onMove }: Props): 
       key,
       label: joinParts([...counts, marker.name], ', '),
       view: <Pin marker={marker} isChosen={key === chosen} />,
-      onPress: () => (isOneAddress ? choose(key) : onFocus(framing(corners))),
+      onPress: () => (isOneAddress ? choose(key) : onFocus(framing(corners, 0))),
     };
   });
   const chosenBounds = items.find(({ key }) => key === chosen)?.bounds;

@@ -38,8 +38,8 @@ export function snap({ south, west, north, east }: Bounds): Bounds {
   };
 }
 
-/** With a margin, and never closer than a few blocks. */
-export function framing(positions: Position[]): Bounds {
+/** With a margin, and reaching at least `least` degrees to each side. */
+export function framing(positions: Position[], least: number): Bounds {
   const [lats, lngs] = [positions.map(({ lat }) => lat), positions.map(({ lng }) => lng)];
   const [south, north, west, east] = [
     Math.min(...lats),
@@ -49,7 +49,7 @@ export function framing(positions: Position[]): Bounds {
   ];
   return around(
     { lat: (south + north) / 2, lng: (west + east) / 2 },
-    Math.max(0.002, 0.7 * (north - south), 0.7 * (east - west)),
+    Math.max(least, 0.7 * (north - south), 0.7 * (east - west)),
   );
 }
 

@@ -14,6 +14,26 @@ function cellSize({ south, west, north, east }: Bounds): number {
   );
 }
 
+/** Two cells' markers can sit side by side at their border, where one would hide the other. */
+function mergeNeighbours(markers: MapMarker[], reach: number): MapMarker[] {
+  const kept: MapMarker[] = [];
+  for (const marker of markers.toSorted((a, b) => b.events - a.events || a.lat - b.lat)) {
+    const near = kept.find(({ lat, lng }) => Math.hypot(lat - marker.lat, lng - marker.lng) < reach);
+    if (!near) {
+      kept.push(marker);
+      continue;
+    }
+    near.events += marker.events;
+    near.venues += marker.venues;
+    near.name = null;
+    for (const side of ['south', 'west'] as const)
+      near.bounds[side] = Math.min(near.bounds[side], marker.bounds[side]);
+    for (const side of ['north', 'east'] as const)
+      near.bounds[side] = Math.max(near.bounds[side], marker.bounds[side]);
+  }
+  return kept;
+}
+
 /** A name takes about a quarter of a phone's width. */
 function withoutOverlaps(labels: MapContent['labels'], { west, east }: Bounds): MapContent['labels'] {
   const room = (east - west) / 4;
@@ -48,5 +68,8 @@ export async function readMapContent(
     where kind <> 'street' and ${withinBounds(filters.bounds)} and ${cell < 0.1 ? sql`true` : sql`kind = 'city'`} and prominence >= ${Number(cell > 1)}
     order by floor(lat / ${sql.lit(cell * 2)}), floor(lng / ${sql.lit(cell * 2)}), kind desc, prominence desc, id`;
   const [found, named] = await Promise.all([markers.execute(ctx.db), labels.execute(ctx.db)]);
-  return { markers: found.rows, labels: withoutOverlaps(named.rows, filters.bounds) };
+  return {
+    markers: mergeNeighbours(found.rows, cell * 0.7),
+    labels: withoutOverlaps(named.rows, filters.bounds),
+  };
 }

@@ -118,3 +118,20 @@ test('a flag has its default until a row overrides it', async () => {
   await stack.ctx.db.insertInto('flags').values({ name: 'exploreMap', enabled: false }).execute();
   expect(await stack.api.service.flags()).toEqual({ exploreMap: false });
 });
+
+test('neighbours across the border of a cell are one marker until the map is close enough', async () => {
+  for (const lng of [-65.001, -64.999])
+    await createVenue(stack, organizer, { location: { ...PALERMO, position: { lat: -30.1, lng } } });
+  const venuesWithin = async (degrees) => {
+    const bounds = {
+      south: -30.1 - degrees,
+      north: -30.1 + degrees,
+      west: -65 - degrees,
+      east: -65 + degrees,
+    };
+    return (await stack.api.discovery.map({ bounds, venueTypes: ['wine_bar'] })).markers.map(
+      ({ venues }) => venues,
+    );
+  };
+  expect([await venuesWithin(0.1), await venuesWithin(0.002)]).toEqual([[2], [1, 1]]);
+});
