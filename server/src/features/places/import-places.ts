@@ -10,7 +10,7 @@ import { toPlaceRow } from './place-row';
 import { findProvince } from './provinces';
 import { readGeoref } from './read-georef';
 
-const BATCH_SIZE = 2000;
+const BATCH_SIZE = 500;
 const UNNAMED = /^(calle )?(s ?\/?n|sin nombre)?$/i;
 
 export interface ImportOptions {
