@@ -18,7 +18,7 @@ function neighboursOf(word: string): string[] {
 
 /**
  * A tsquery for what was typed; null if it has no words. A word matches as the start of one, and if no published
- * word starts that way, as any that is one typo away.
+ * word starts that way, as those that are one typo away.
  */
 export async function toTextQuery(db: Db, text = ''): Promise<string | null> {
   const words = wordsOf(text);

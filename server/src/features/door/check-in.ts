@@ -24,19 +24,21 @@ type DoorTicket = Pick<Row<'tickets'>, 'id' | 'shortCode' | 'status' | 'issue' |
   Pick<ScanResult, 'holderName' | 'ticketTypeName'>;
 
 /** In the order of their ids, so that two servers never deadlock. */
-function lockTickets(trx: Trx, eventId: string, ids: string[], shortCodes: string[]): Promise<DoorTicket[]> {
-  return trx
-    .selectFrom('tickets')
-    .select(['id', 'shortCode', 'status', 'issue', 'usedAt'])
-    .select([
-      sql<string>`(select display_name from users where id = holder_id)`.as('holderName'),
-      sql<string>`(select name from ticket_types where id = ticket_type_id)`.as('ticketTypeName'),
-    ])
-    .where('eventId', '=', eventId)
-    .where(sql<boolean>`(id = any(${ids}::uuid[]) or short_code = any(${shortCodes}::text[]))`)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+async function lockTickets(
+  trx: Trx,
+  eventId: string,
+  ids: string[],
+  shortCodes: string[],
+): Promise<DoorTicket[]> {
+  // By id alone: with the event in the condition, the planner may walk all of its tickets.
+  const { rows } = await sql<DoorTicket & { eventId: string }>`
+    select id, event_id, short_code, status, issue, used_at,
+      (select display_name from users where id = holder_id) as holder_name,
+      (select name from ticket_types where id = ticket_type_id) as ticket_type_name
+    from tickets
+    where id = any(${ids}::uuid[] || array(select id from tickets where event_id = ${eventId} and short_code = any(${shortCodes}::text[])))
+    order by id for no key update`.execute(trx);
+  return rows.filter((ticket) => ticket.eventId === eventId);
 }
 
 async function checkInBatch(

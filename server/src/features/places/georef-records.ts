@@ -28,7 +28,7 @@ function tidy(name: string): string {
 const Text = v.pipe(
   v.string(),
   v.regex(/^[^\0\p{Cs}]{0,200}$/u, 'is not a name'),
-  v.trim(),
+  v.transform((name) => name.replace(/\s+/g, ' ').trim()),
   v.normalize('NFC'),
   v.transform(tidy),
 );
@@ -116,7 +116,7 @@ export const JsonBlock = v.pipe(
       calle: v.object(
         {
           id: v.pipe(v.union([Text, v.number()]), v.toString()),
-          nombre: Text,
+          nombre: v.nullish(Text, ''),
           provincia: v.object({ id: Province }),
           departamento: Named,
           localidad_censal: Named,

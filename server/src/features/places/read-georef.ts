@@ -39,7 +39,7 @@ async function* readCsv(text: Readable): AsyncGenerator<GeorefRecord> {
   const content = (await text.toArray()).join('');
   const rows = parse(content, {
     columns,
-    delimiter: /^[^\n]*;/.test(content) ? ';' : ',',
+    delimiter: content.match(/[,;\t]/)?.[0],
     trim: true,
     info: true,
     skip_empty_lines: true,
