@@ -29,7 +29,7 @@ test('sign up, pay with a code, and show the ticket after a restart with no netw
   await phone.launch();
   await phone.type({ Code: await backstage.codeFor(email) });
   await phone.press('Confirm');
-  await phone.type({ 'Search tastings, bars, wineries': title });
+  await phone.type({ 'Search events and venues': title });
   await phone.press(new RegExp(title), 'link');
   await phone.press('Buy tickets');
   await phone.press('Add one: General');

@@ -1,5 +1,5 @@
 export const explore = {
-  search: ['Buscar catas, bares, bodegas', 'Search tastings, bars, wineries'],
+  search: ['Buscar eventos y lugares', 'Search events and venues'],
   today: ['Hoy', 'Today'],
   weekend: ['Este finde', 'This weekend'],
   filters: ['Filtros', 'Filters'],

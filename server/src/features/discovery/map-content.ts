@@ -15,7 +15,9 @@ function cellSize({ south, west, north, east }: Bounds): number {
 }
 
 /** Two cells' markers can sit side by side at their border, where one would hide the other. */
-function mergeNeighbours(markers: MapMarker[], reach: number): MapMarker[] {
+function mergeNeighbours(markers: MapMarker[], { south, west, north, east }: Bounds): MapMarker[] {
+  // A pin takes about a ninth of a phone's width.
+  const reach = Math.min(north - south, east - west) / 9;
   const kept: MapMarker[] = [];
   for (const marker of markers.toSorted((a, b) => b.events - a.events || a.lat - b.lat)) {
     const near = kept.find(({ lat, lng }) => Math.hypot(lat - marker.lat, lng - marker.lng) < reach);
@@ -69,7 +71,7 @@ export async function readMapContent(
     order by floor(lat / ${sql.lit(cell * 2)}), floor(lng / ${sql.lit(cell * 2)}), kind desc, prominence desc, id`;
   const [found, named] = await Promise.all([markers.execute(ctx.db), labels.execute(ctx.db)]);
   return {
-    markers: mergeNeighbours(found.rows, cell * 0.7),
+    markers: mergeNeighbours(found.rows, filters.bounds),
     labels: withoutOverlaps(named.rows, filters.bounds),
   };
 }
