@@ -13,7 +13,7 @@ import { Badge, Statement } from '@/ui/notices';
 import { PagedRows } from '@/ui/paged-rows';
 import { Screen } from '@/ui/screen';
 import { SignInInvitation } from '../accounts/sign-in-prompts';
-import { EventLink } from '../explore/cards';
+import { EventLink } from '../listings/cards';
 import { useAgendaToggle } from './agenda-buttons';
 
 function AgendaRow({ item }: { item: AgendaItem }): ReactNode {

@@ -9,7 +9,7 @@ import { useErrorMessage } from '@/ui/failure';
 import { Input } from '@/ui/input';
 import { ListRow } from '@/ui/list-row';
 import { askToSignIn } from '../accounts/entry-state';
-import { discountLabel } from '../events/event-words';
+import { discountLabel } from '../listings/words';
 import { changeCart, useCart } from './cart';
 
 export interface CodeCheck {

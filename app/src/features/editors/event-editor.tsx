@@ -20,7 +20,7 @@ import { ChoiceField, TextField } from '@/ui/form';
 import { Section } from '@/ui/layout';
 import { goBack } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { addressLabel } from '../events/event-words';
+import { addressLabel } from '../listings/words';
 import { Editor, useEditedId, useEditing } from './editor';
 import { blankLocation, LocationFields } from './location-fields';
 import { MomentField } from './moment-field';

@@ -11,7 +11,7 @@ import { Field, Input } from '@/ui/input';
 import { around, ThemedMap } from '@/ui/map';
 import { Banner } from '@/ui/notices';
 import { radius, useColors } from '@/ui/theme';
-import { joinParts } from '../events/event-words';
+import { joinParts } from '../listings/words';
 import { CityPicker } from '../places/city-picker';
 import { homeCity } from '../places/home-city';
 import { PlaceSuggestions } from '../places/place-suggestions';

@@ -13,7 +13,7 @@ import { FieldError } from '@/ui/input';
 import { Column, Row, Section } from '@/ui/layout';
 import { Badge } from '@/ui/notices';
 import { Photo } from '@/ui/photo';
-import { joinParts } from '../events/event-words';
+import { joinParts } from '../listings/words';
 
 export const PHOTO_UPLOAD = ['photo-upload'];
 

@@ -14,9 +14,9 @@ import { Badge } from '@/ui/notices';
 import { LastUpdated } from '@/ui/paged-rows';
 import { Heading, Text } from '@/ui/text';
 import { AgendaButtons } from '../agenda/agenda-buttons';
-import { DetailLayout } from './detail-layout';
-import { addressLabel, priceRangeLabel } from './event-words';
-import { DirectionsButton, ShareButton } from './listing-actions';
+import { DetailLayout } from '../listings/detail-layout';
+import { DirectionsButton, ShareButton } from '../listings/listing-actions';
+import { addressLabel, priceRangeLabel } from '../listings/words';
 import { TicketTypeLine } from './ticket-type-line';
 
 function Facts({ event }: { event: EventDetail }): ReactNode {

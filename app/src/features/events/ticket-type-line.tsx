@@ -5,7 +5,7 @@ import { formatShort } from '@/platform/dates';
 import { Column, Row } from '@/ui/layout';
 import { Badge } from '@/ui/notices';
 import { Text } from '@/ui/text';
-import { priceLabel } from './event-words';
+import { priceLabel } from '../listings/words';
 
 function Availability({ type: { state, onlyLeft, salesStart } }: { type: OfferedTicketType }): ReactNode {
   const { t } = useTranslation();

@@ -12,19 +12,12 @@ import { around } from '@/ui/map';
 import { Statement } from '@/ui/notices';
 import { Text } from '@/ui/text';
 import { floating, GUTTER, radius, themed, useWide } from '@/ui/theme';
+import { hereAtom } from '../listings/here';
 import { homeCity } from '../places/home-city';
 import { ResultsList } from './results-list';
 import { ResultsMap } from './results-map';
 import { SearchBar } from './search-bar';
-import {
-  ARGENTINA,
-  CITY_VIEW,
-  countFilters,
-  type Filters,
-  framing,
-  hereAtom,
-  toSearch,
-} from './search-state';
+import { ARGENTINA, CITY_VIEW, countFilters, type Filters, framing, toSearch } from './search-state';
 import { useResults } from './use-results';
 import { useViewport } from './use-viewport';
 

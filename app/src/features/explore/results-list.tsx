@@ -7,7 +7,7 @@ import { Column } from '@/ui/layout';
 import { Legends } from '@/ui/notices';
 import { LastUpdated } from '@/ui/paged-rows';
 import { GUTTER } from '@/ui/theme';
-import { EventLink, VenueLink } from './cards';
+import { EventLink, VenueLink } from '../listings/cards';
 import type { Listing, Results } from './use-results';
 
 export function ListingLink({ item, isLarge }: { item: Listing; isLarge?: boolean }): ReactNode {

@@ -12,7 +12,7 @@ import { ThemedMap } from '@/ui/map';
 import { LastUpdated } from '@/ui/paged-rows';
 import { Text } from '@/ui/text';
 import { floating, radius, themed } from '@/ui/theme';
-import { joinParts } from '../events/event-words';
+import { joinParts } from '../listings/words';
 import { ListingLink } from './results-list';
 import { framing } from './search-state';
 import { useResults } from './use-results';

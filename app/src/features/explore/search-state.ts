@@ -1,5 +1,4 @@
 import type { Bounds, Place, Position, SearchFilters } from '@wine/contract';
-import { atom } from 'jotai';
 import { around } from '@/ui/map';
 
 export interface Filters extends Pick<SearchFilters, 'eventTypes' | 'venueTypes' | 'from' | 'to'> {
@@ -8,9 +7,6 @@ export interface Filters extends Pick<SearchFilters, 'eventTypes' | 'venueTypes'
 
 export const CITY_VIEW = 0.065;
 export const ARGENTINA: Bounds = { south: -55, west: -73.6, north: -21.8, east: -53.6 };
-
-/** Where the person is, once they have allowed it. */
-export const hereAtom = atom<Position | null>(null);
 
 export function countFilters({ eventTypes = [], venueTypes = [], area, from, to }: Filters): number {
   return eventTypes.length + venueTypes.length + (area ? 1 : 0) + (from || to ? 1 : 0);

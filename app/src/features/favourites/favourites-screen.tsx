@@ -15,8 +15,8 @@ import { PagedRows } from '@/ui/paged-rows';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { SignInInvitation } from '../accounts/sign-in-prompts';
-import { VenueLink } from '../explore/cards';
 import { askForPushes, pushPermission } from '../inbox/push-registration';
+import { VenueLink } from '../listings/cards';
 
 function FavouriteRow({ item }: { item: Favourite }): ReactNode {
   const { t } = useTranslation();

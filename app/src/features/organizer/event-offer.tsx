@@ -6,7 +6,7 @@ import { IconButton } from '@/ui/button';
 import { Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
-import { discountLabel, joinParts, priceLabel } from '../events/event-words';
+import { discountLabel, joinParts, priceLabel } from '../listings/words';
 
 /** An organizer's ticket types and discount codes, each a way into its editor. */
 export function EventOffer({

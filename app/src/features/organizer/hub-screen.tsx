@@ -14,7 +14,7 @@ import { Photo } from '@/ui/photo';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useWide } from '@/ui/theme';
-import { joinParts } from '../events/event-words';
+import { joinParts } from '../listings/words';
 import { PaymentAccountCard } from './payment-account';
 import { StatusBadge } from './status-badge';
 

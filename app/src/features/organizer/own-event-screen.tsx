@@ -15,7 +15,7 @@ import { goBack, Screen } from '@/ui/screen';
 import { Heading, Text } from '@/ui/text';
 import { refreshListings, rememberEvent } from '../editors/remember';
 import { Removal } from '../editors/removal';
-import { joinParts } from '../events/event-words';
+import { joinParts } from '../listings/words';
 import { EventOffer } from './event-offer';
 import { PaymentAccountCard } from './payment-account';
 import { StatusBadge } from './status-badge';

@@ -11,7 +11,7 @@ import { Statement } from '@/ui/notices';
 import { Screen } from '@/ui/screen';
 import { Heading, Text } from '@/ui/text';
 import { GUTTER } from '@/ui/theme';
-import { addressLabel, joinParts } from '../events/event-words';
+import { addressLabel, joinParts } from '../listings/words';
 import { QrCode } from './qr-code';
 import { StatusBadge, TearLine } from './ticket-parts';
 import { useTickets } from './ticket-store';

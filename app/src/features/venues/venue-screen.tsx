@@ -11,11 +11,11 @@ import { Column, Row, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { LastUpdated, PagedRows } from '@/ui/paged-rows';
 import { Heading, Text } from '@/ui/text';
-import { DetailLayout } from '../events/detail-layout';
-import { joinParts } from '../events/event-words';
-import { DirectionsButton, ShareButton } from '../events/listing-actions';
-import { EventLink, OpenNow } from '../explore/cards';
 import { FavouriteButton } from '../favourites/favourite-button';
+import { EventLink, OpenNow } from '../listings/cards';
+import { DetailLayout } from '../listings/detail-layout';
+import { DirectionsButton, ShareButton } from '../listings/listing-actions';
+import { joinParts } from '../listings/words';
 
 function Hours({ hours }: { hours: Shift[] }): ReactNode {
   const { t } = useTranslation();

@@ -10,8 +10,8 @@ import { Column } from '@/ui/layout';
 import { Badge } from '@/ui/notices';
 import { Photo } from '@/ui/photo';
 import { Text } from '@/ui/text';
-import { fromPriceLabel, joinParts } from '../events/event-words';
-import { hereAtom } from './search-state';
+import { hereAtom } from './here';
+import { fromPriceLabel, joinParts } from './words';
 
 function useWhereabouts({ zone, city, position }: Location): string {
   const here = useAtomValue(hereAtom);
